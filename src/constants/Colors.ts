@@ -1,0 +1,21 @@
+/** Red and green are kept for verdicts, so nothing else uses them as decoration. */
+export const Colors = {
+  brand: '#007c8c',
+  brandDeep: '#005d69',
+  brandTint: '#dcf0f2',
+  accent: '#0062cc',
+  page: '#f0f0f0',
+  surface: '#ffffff',
+  band: '#e2e4e5',
+  rule: '#d5d8da',
+  text: '#1a1d1e',
+  muted: '#666666',
+  faint: '#9aa0a3',
+  pass: '#1b7a36',
+  passTint: '#e6f4ea',
+  fail: '#cc0000',
+  failTint: '#fdecec',
+  caution: '#7a4a00',
+  cautionTint: '#fff1d1',
+  highlight: '#b35900',
+} as const;
