@@ -1,0 +1,55 @@
+import { TURN_DEG } from '../angles';
+import { crankResults } from '../crankshaft/deflection';
+import type { CrankSheet } from '../crankshaft/sheet';
+import type { EndReason, Session } from '../session';
+import { classifySize } from './sizeLimits';
+
+export type Outcome = 'pass' | 'fail' | 'unfinished';
+
+export interface Verdict {
+  outcome: Outcome;
+  label: string;
+  /** Whatever the verdict rests on that is short of a whole measurement. */
+  caveats: string[];
+}
+
+const CUT_OFF: Partial<Record<EndReason, string>> = {
+  dropout: 'Cut off: the link to the gauge was lost',
+  interrupted: 'Interrupted: the app closed while recording',
+  limit: 'Cut off at the limit of 1,000,000 samples',
+};
+
+const LABELS: Record<Outcome, string> = { pass: 'Within limit', fail: 'Over limit', unfinished: 'Unfinished' };
+
+function sheetVerdict(sheet: CrankSheet): Verdict {
+  const cranks = crankResults(sheet);
+  const done = cranks.filter(({ deflection }) => deflection).length;
+  const doubtful = cranks.filter(({ deflection }) => deflection?.isDoubtful).map(({ number }) => number);
+  const isOver = cranks.some(({ deflection }) => deflection && !deflection.isWithin);
+  const outcome = isOver ? 'fail' : done < cranks.length ? 'unfinished' : 'pass';
+  const caveats = [];
+  if (done < cranks.length) caveats.push(`${done} of ${cranks.length} cranks measured`);
+  if (doubtful.length > 0) caveats.push(`A check is over its allowance on crank ${doubtful.join(', ')}`);
+  return { outcome, label: LABELS[outcome], caveats };
+}
+
+function caveatsOf({ includedCount, coveredDeg, turnedDeg, endReason, sizeLimits, sampleCount }: Session) {
+  const caveats = [];
+  const isPartial = !sizeLimits && coveredDeg !== null && coveredDeg < TURN_DEG;
+  if (includedCount === 1) caveats.push('One reading only');
+  else if (isPartial) caveats.push(`Part of a turn: ${coveredDeg}° covered`);
+  if (isPartial && turnedDeg >= TURN_DEG && includedCount === sampleCount) {
+    caveats.push('The shaft turned too fast for the sampling rate');
+  }
+  const cutOff = endReason && CUT_OFF[endReason];
+  return cutOff ? [...caveats, cutOff] : caveats;
+}
+
+export function verdictOf(session: Session): Verdict | null {
+  const { sheet, sizeLimits, min, max, tir, thresholdMm } = session;
+  if (sheet) return sheetVerdict(sheet);
+  if (min === null || max === null || tir === null) return null;
+  const passes = sizeLimits ? [min, max].every((mm) => classifySize(mm, sizeLimits) === 'good') : tir <= thresholdMm;
+  const outcome = passes ? 'pass' : 'fail';
+  return { outcome, label: LABELS[outcome], caveats: caveatsOf(session) };
+}
