@@ -6,7 +6,7 @@ export const RATES_HZ = [10, 5, 1] as const;
 export type RateHz = (typeof RATES_HZ)[number];
 export type Source = 'ble' | 'wifi' | 'demo' | 'typed';
 export type Stage = 'as-found' | 'as-left';
-export type EndReason = 'stopped' | 'turn' | 'dropout' | 'limit' | 'interrupted';
+export type EndReason = 'stopped' | 'turn' | 'sheet-full' | 'dropout' | 'limit' | 'interrupted';
 export const TRIGGERS = ['timer', 'app', 'device', 'typed'] as const;
 export type Trigger = (typeof TRIGGERS)[number];
 

@@ -12,7 +12,7 @@ export const PATH_SCALE = 10;
  * extremes are among them, so no peak is lost. The cost follows the width and not the number of samples.
  */
 export function thin(series: Series, xs: ArrayLike<number>, range: Range, widthPx: number): number[] {
-  const { lowest, highest } = series.pyramid;
+  const { lowest, highest } = series.updatePyramid();
   const widest = (spanOf(range) / widthPx) * BLOCK_PX;
   const end = bisectRight(xs, range.max, 0, series.length);
   let at = bisectLeft(xs, range.min, 0, series.length);

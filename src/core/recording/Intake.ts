@@ -45,6 +45,14 @@ export class Intake {
     return point && !('refusal' in point) ? point : null;
   }
 
+  forgetSource() {
+    this.gaugeUnit = null;
+    this.channel = null;
+    this.isChannelSettled = false;
+    this.latestByChannel.clear();
+    this.waiting = [];
+  }
+
   /** From here on, other channels are ignored. */
   settleChannel(channel = this.channel) {
     this.channel = channel;

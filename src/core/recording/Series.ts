@@ -88,7 +88,7 @@ export class Series {
     return { max, min, avg, tir: snap(max - min) };
   }
 
-  get pyramid() {
+  updatePyramid() {
     this.blocks.extend(this.columns.value, this.length);
     return this.blocks;
   }
