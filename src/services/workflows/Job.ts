@@ -1,0 +1,116 @@
+import type { Refusal } from '../../core/adapter/Feed';
+import { Alarm, type Cancel } from '../../core/clock';
+import { Intake, type Point } from '../../core/recording/Intake';
+import type { Session, Trigger } from '../../core/session';
+import { RedrawSignal, type Signal } from '../../core/signal';
+import type { Unit } from '../../core/units';
+import type { Runtime } from '../runtime';
+import { Saver } from './Saver';
+
+/** Keeps the elapsed time and the age of a value up to date on screen while no line arrives. */
+const HEARTBEAT_MS = 250;
+
+/** What a recording and a crankshaft sheet share: taking points from the gauge, and keeping them stored. */
+export abstract class Job {
+  readonly changed: Signal;
+  readonly intake = new Intake();
+  readonly saver: Saver;
+
+  constructor(protected readonly runtime: Runtime) {
+    this.changed = new RedrawSignal(runtime.clock);
+    this.saver = new Saver(
+      runtime.clock,
+      () => this.write(),
+      () => this.changed.emit(),
+    );
+  }
+
+  abstract get session(): Session;
+  abstract get usesGauge(): boolean;
+  abstract get hasReadings(): boolean;
+  /** Whether a press, Take Reading or a typed value would be stored now. */
+  abstract get takesSingles(): boolean;
+  protected abstract receive(point: Point, isPress: boolean): void;
+  protected abstract takeSingle(point: Point, trigger: Trigger): void;
+  protected abstract write(): Promise<void>;
+  protected abstract subscribe(): Cancel[];
+
+  /** Follows the gauge until cancelled. */
+  attach(): Cancel {
+    const { gauge, clock, demo } = this.runtime;
+    const heartbeat = new Alarm(clock);
+    const beat = () => {
+      this.changed.emit();
+      heartbeat.set(HEARTBEAT_MS, beat);
+    };
+    const subscriptions = [
+      gauge.arrived.on((arrival) => {
+        if (!this.usesGauge) return;
+        const point = this.intake.accept(arrival, this.takesSingles);
+        if (point) this.receive(point, arrival.isPress);
+        this.changed.emit();
+      }),
+      gauge.statusChanged.on(() => this.changed.emit()),
+      ...this.subscribe(),
+    ];
+    this.learnSource();
+    beat();
+    return () => {
+      subscriptions.forEach((cancel) => cancel());
+      heartbeat.clear();
+      demo.play('continuous');
+    };
+  }
+
+  current(): Point | Refusal {
+    return this.intake.pointOf(this.usesGauge ? this.runtime.gauge.current() : { refusal: 'No gauge is connected.' });
+  }
+
+  /** What the readout shows: the current point or, from a gauge that sends only presses, the last of them. */
+  get live(): Point | null {
+    const point = this.current();
+    if (!('refusal' in point)) return point;
+    const { status, feed } = this.runtime.gauge;
+    const pressed = this.usesGauge && status === 'connected' && feed.sendsOnlyPresses ? this.intake.latestRaw : null;
+    return pressed && this.intake.fromDatum(pressed);
+  }
+
+  takeReading(): Refusal | null {
+    const point = this.current();
+    if ('refusal' in point) return point;
+    this.takeSingle(point, 'app');
+    return null;
+  }
+
+  typeReading(mm: number) {
+    this.takeSingle(this.intake.fromDatum({ value: mm, angleDeg: null }), 'typed');
+  }
+
+  confirmUnit(unit: Unit) {
+    this.intake.gaugeUnit = unit;
+    this.takeWaitingPresses();
+  }
+
+  chooseChannel(channel: string | null) {
+    this.intake.settleChannel(channel);
+    this.takeWaitingPresses();
+  }
+
+  async discard() {
+    this.saver.abandon();
+    await this.runtime.sessions.remove(this.session.id);
+  }
+
+  protected takeWaitingPresses() {
+    if (this.takesSingles) this.intake.releaseWaiting().forEach((point) => this.takeSingle(point, 'device'));
+    this.changed.emit();
+  }
+
+  /** Recent lines show the gauge's channels and whether it states a unit, so the user can be asked up front. */
+  private learnSource() {
+    if (!this.usesGauge) return;
+    for (const { parsed } of this.runtime.gauge.feed.log) {
+      if (parsed.kind === 'reading') this.intake.accept({ reading: parsed.reading, isPress: false }, false);
+    }
+  }
+}
