@@ -1,0 +1,9 @@
+import which from 'which';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export function chromiumPath() {
+  const found = process.env.CHROMIUM_PATH || NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!found) throw new Error('Chromium was not found. Put it on PATH, or name it in CHROMIUM_PATH.');
+  return found;
+}
