@@ -12,7 +12,7 @@ export interface MeasuringPoint {
 
 const STAGE_ORDER: (Stage | null)[] = ['as-found', 'as-left', null];
 
-export const oldestFirst = <T extends Session>(sessions: T[]) =>
+const oldestFirst = <T extends Session>(sessions: T[]) =>
   [...sessions].sort((left, right) => Date.parse(left.startedAt) - Date.parse(right.startedAt));
 
 /** A machine's points in the order in which they were first measured. */
@@ -21,19 +21,26 @@ export function measuringPoints(sessions: Session[]): MeasuringPoint[] {
   for (const session of oldestFirst(sessions)) {
     if (isCrankSession(session)) continue;
     const key = fold(session.point);
-    const point = points.get(key) ?? { key, name: session.point, sessions: [] };
+    const point = points.get(key) ?? { key, name: session.point || 'Unnamed point', sessions: [] };
     point.sessions.push(session);
     points.set(key, point);
   }
   return [...points.values()];
 }
 
-/** The run that stands for each stage of a point: its latest, though a demo never displaces a real one. */
+/** Demo runs count only at a point that has no real one. */
+export const preferReal = (sessions: Session[]) =>
+  sessions.every(isDemo) ? sessions : sessions.filter((session) => !isDemo(session));
+
+/** The latest run of each stage of a point. */
 export const standingRuns = ({ sessions }: MeasuringPoint) =>
-  STAGE_ORDER.flatMap((stage) => {
-    const runs = sessions.filter((session) => session.stage === stage);
-    return runs.findLast((session) => !isDemo(session)) ?? runs.slice(-1);
-  });
+  STAGE_ORDER.flatMap((stage) => preferReal(sessions).findLast((session) => session.stage === stage) ?? []);
+
+/** Point by point, each from its oldest run; then the crankshaft sheets. */
+export const reportOrder = (sessions: Session[]) => [
+  ...measuringPoints(sessions).flatMap((point) => point.sessions),
+  ...oldestFirst(sessions.filter(isCrankSession)),
+];
 
 /** The point that followed this one last time or, on a first pass, this one counted on. */
 export function nextPointName(session: Session, machineSessions: Session[]) {
@@ -56,7 +63,10 @@ export const previousSheet = (session: CrankSession, machineSessions: Session[])
   ) ?? null;
 
 /** One way to show sessions side by side: the latest one's unit, with digits enough for the finest of them. */
-export function commonDisplay(sessions: Session[], unit: Unit = oldestFirst(sessions)[sessions.length - 1].unit): Display {
+export function commonDisplay(
+  sessions: Session[],
+  unit: Unit = oldestFirst(sessions)[sessions.length - 1].unit,
+): Display {
   const finestMm = Math.min(...sessions.map((session) => toMm(10 ** -session.decimals, session.unit)));
   const decimals = Math.ceil(-Math.log10(fromMm(finestMm, unit)) - 1e-9);
   return { unit, decimals: Math.min(Limits.decimals, Math.max(0, decimals)) };

@@ -10,7 +10,8 @@ export const TERMS_AT_DEG = Array.from({ length: TURN_DEG }, (_, deg) => {
   return [1, Math.cos(t), Math.sin(t), Math.cos(2 * t), Math.sin(2 * t)];
 });
 
-export const fitAt = (fit: Fit, deg: number) => fit.reduce((sum, factor, at) => sum + factor * TERMS_AT_DEG[deg][at], 0);
+export const fitAt = (fit: Fit, deg: number) =>
+  fit.reduce((sum, factor, at) => sum + factor * TERMS_AT_DEG[deg][at], 0);
 
 /** Least squares with each degree weighted by the arc that it stands for, since hand turning crowds the samples. */
 export function fitHarmonics(degrees: Degree[], gaps: number[], harmonics: 1 | 2): Fit {

@@ -5,6 +5,8 @@ import { toNm } from '../units';
 
 export type SizeClass = 'low' | 'good' | 'high';
 
+export const SIZE_LABELS: Record<SizeClass, string> = { low: 'Low', good: 'Good', high: 'High' };
+
 export interface Capability {
   low: number;
   high: number;

@@ -19,9 +19,13 @@ const CUT_OFF: Partial<Record<EndReason, string>> = {
   limit: 'Cut off at the limit of 1,000,000 samples',
 };
 
-const LABELS: Record<Outcome, string> = { pass: 'Within limit', fail: 'Over limit', unfinished: 'Unfinished' };
+export const OUTCOME_LABELS: Record<Outcome, string> = {
+  pass: 'Within limit',
+  fail: 'Over limit',
+  unfinished: 'Unfinished',
+};
 
-function sheetVerdict(sheet: CrankSheet): Verdict {
+export function sheetVerdict(sheet: CrankSheet): Verdict {
   const cranks = crankResults(sheet);
   const done = cranks.filter(({ deflection }) => deflection).length;
   const doubtful = cranks.filter(({ deflection }) => deflection?.isDoubtful).map(({ number }) => number);
@@ -30,7 +34,7 @@ function sheetVerdict(sheet: CrankSheet): Verdict {
   const caveats = [];
   if (done < cranks.length) caveats.push(`${done} of ${cranks.length} cranks measured`);
   if (doubtful.length > 0) caveats.push(`A check is over its allowance on crank ${doubtful.join(', ')}`);
-  return { outcome, label: LABELS[outcome], caveats };
+  return { outcome, label: OUTCOME_LABELS[outcome], caveats };
 }
 
 function caveatsOf({ includedCount, coveredDeg, turnedDeg, endReason, sizeLimits, sampleCount }: Session) {
@@ -51,5 +55,5 @@ export function verdictOf(session: Session): Verdict | null {
   if (min === null || max === null || tir === null) return null;
   const passes = sizeLimits ? [min, max].every((mm) => classifySize(mm, sizeLimits) === 'good') : tir <= thresholdMm;
   const outcome = passes ? 'pass' : 'fail';
-  return { outcome, label: LABELS[outcome], caveats: caveatsOf(session) };
+  return { outcome, label: OUTCOME_LABELS[outcome], caveats: caveatsOf(session) };
 }

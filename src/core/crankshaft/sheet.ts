@@ -65,4 +65,7 @@ export const withCrank = (
   sheet: CrankSheet,
   crank: number,
   change: (readings: CrankReading[]) => CrankReading[],
-): CrankSheet => ({ ...sheet, readings: sheet.readings.map((taken, at) => (at === crank - 1 ? change(taken) : taken)) });
+): CrankSheet => ({
+  ...sheet,
+  readings: sheet.readings.map((taken, at) => (at === crank - 1 ? change(taken) : taken)),
+});

@@ -11,12 +11,13 @@ export const RESULT_KEYS = ['v', 'h', 'closing', 'sum'] as const;
 export type ResultKey = (typeof RESULT_KEYS)[number];
 export const RESULT_LABELS: Record<ResultKey, string> = { v: 'V', h: 'H', closing: 'Closing', sum: 'Sum' };
 
-export const TYPED_MARK = '*';
+export const TYPED_NOTE = '* marks a typed reading.';
+export const OVER_NOTE = '! marks a figure past its limit or allowance.';
 
-export function readingText({ values, typed }: CrankResult, position: Position, display: Display) {
+export function positionText({ values, typed }: CrankResult, position: Position, display: Display) {
   const value = values[position];
   if (value === undefined) return NO_FIGURE;
-  return formatLength(value, display) + (typed.includes(position) ? TYPED_MARK : '');
+  return formatLength(value, display) + (typed.includes(position) ? '*' : '');
 }
 
 export function resultText({ deflection, limits }: CrankResult, key: ResultKey, sheet: CrankSheet, display: Display) {
@@ -24,6 +25,13 @@ export function resultText({ deflection, limits }: CrankResult, key: ResultKey, 
   const isOver = (mm: number) =>
     key === 'v' || key === 'h' ? !isWithinLimits(mm, key, limits) : isOverAllowance(mm, sheet);
   return { text: withPlus(formatJudged(deflection[key], display, isOver)), isOver: isOver(deflection[key]) };
+}
+
+/** A result in a table, marked by a sign as well as a colour. A check only warns. */
+export function resultCell(crank: CrankResult, key: ResultKey, sheet: CrankSheet, display: Display) {
+  const { text, isOver } = resultText(crank, key, sheet, display);
+  if (!isOver) return { text };
+  return { text: `${text}!`, outcome: key === 'v' || key === 'h' ? ('fail' as const) : ('unfinished' as const) };
 }
 
 /** The maker's limits, then each crank's own. */
@@ -35,4 +43,8 @@ export function limitLines({ limits, overrides }: CrankSheet, display: Display) 
 }
 
 export const conditionsText = ({ conditions: { runningHours, engine, draught } }: CrankSheet) =>
-  joinDetails(engine && `Engine ${engine}`, runningHours && `${runningHours} running hours`, draught && `Draught ${draught}`);
+  joinDetails(
+    engine && `Engine ${engine}`,
+    runningHours && `${runningHours} running hours`,
+    draught && `Draught ${draught}`,
+  );

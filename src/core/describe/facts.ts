@@ -1,6 +1,6 @@
 import { conditionsText } from '../crankshaft/sheetText';
-import { formatZonedMoment } from '../dates';
-import { STAGE_LABELS, type Datum, type Session, type SessionDetails, type Source } from '../session';
+import { formatMoment, formatZonedMoment } from '../dates';
+import { isDemo, STAGE_LABELS, type Datum, type Session, type SessionDetails, type Source } from '../session';
 import { countOf, joinDetails } from '../text';
 import { formatExact, type Display } from '../units';
 
@@ -9,6 +9,10 @@ export type Fact = [label: string, text: string];
 export const SOURCE_LABELS: Record<Source, string> = { ble: 'Bluetooth', wifi: 'Wi-Fi', demo: 'Simulated', typed: '' };
 
 export const stationText = ({ point, stage }: SessionDetails) => joinDetails(point, stage && STAGE_LABELS[stage]);
+
+/** Tells one run of a point from its others. */
+export const runLabel = (session: Session) =>
+  joinDetails(session.stage && STAGE_LABELS[session.stage], formatMoment(session.startedAt), isDemo(session) && 'DEMO');
 
 export const datumText = ({ zeroMm, markDeg, reversed }: Datum, display: Display) =>
   joinDetails(
@@ -53,3 +57,11 @@ export const sessionFacts = (session: Session) =>
     ['Datum', datumText(session.datum, session)],
     ['Conditions', session.sheet ? conditionsText(session.sheet) : ''],
   ]);
+
+export const reportSubject = (sessions: Session[]): Fact[] =>
+  sessions.length === 1
+    ? sessionFacts(sessions[0])
+    : [
+        ['Machine ID', sessions[0].machineId],
+        ['Sessions', String(sessions.length)],
+      ];

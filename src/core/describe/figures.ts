@@ -14,7 +14,8 @@ export interface Figure {
   unit?: string;
 }
 
-export const lengthText = (mm: number | null, display: Display) => (mm === null ? NO_FIGURE : formatLength(mm, display));
+export const lengthText = (mm: number | null, display: Display) =>
+  mm === null ? NO_FIGURE : formatLength(mm, display);
 export const angleText = (deg: number | null) => (deg === null ? NO_FIGURE : `${deg}°`);
 
 export function readingText(mm: number | null, setup: SessionSetup) {

@@ -1,7 +1,8 @@
 import { WIDEST_GAP_DEG } from '../analysis/coverage';
 import type { MeasuredSession } from '../analysis/measurement';
 import type { Runout } from '../analysis/runout';
-import type { Arc } from '../session';
+import { verdictOf } from '../analysis/verdict';
+import { isDemo, type Arc, type Session } from '../session';
 import { countOf } from '../text';
 import { formatLength, formatWithUnit, type Display } from '../units';
 import { tirText } from './figures';
@@ -16,7 +17,8 @@ export function runoutFinding({ coverage, offset, form }: Runout, display: Displ
     return `Too little of the turn is covered: it has a gap of ${widest}°, and the analysis allows ${WIDEST_GAP_DEG}°.`;
   }
   const length = (mm: number) => formatWithUnit(mm, display);
-  const offCentre = length(offset.eccentricity) + (offset.highSpotDeg === null ? '' : ` towards ${offset.highSpotDeg}°`);
+  const offCentre =
+    length(offset.eccentricity) + (offset.highSpotDeg === null ? '' : ` towards ${offset.highSpotDeg}°`);
   if (!form) return `Off centre by ${offCentre}. Ovality and roundness need a reading every ${WIDEST_GAP_DEG}°.`;
 
   // Each cause is weighed by how far it alone would swing the needle.
@@ -25,6 +27,20 @@ export function runoutFinding({ coverage, offset, form }: Runout, display: Displ
   if (largest === 2 * offset.eccentricity) return `Mostly off centre: ${offCentre}.`;
   if (largest === form.ovality) return `Mostly oval: ${length(form.ovality)} on the dial.`;
   return `Mostly irregular: ${length(form.irregularity)} is neither off centre nor oval.`;
+}
+
+/** A batch of parts has no runout to explain, unless it was also measured round a full turn. */
+export const hasRunoutToTell = ({ session, measurement }: MeasuredSession) =>
+  session.sizeLimits === null || measurement.runout.offset !== null;
+
+/** What must stand beside a session's figures in a table. */
+export function remarksOn(session: Session) {
+  const excluded = session.sampleCount - session.includedCount;
+  return [
+    ...(isDemo(session) ? ['DEMO'] : []),
+    ...(verdictOf(session)?.caveats ?? []),
+    ...(excluded > 0 ? [`${countOf(excluded, 'reading')} excluded`] : []),
+  ];
 }
 
 export const arcText = ({ fromDeg, toDeg }: Arc) => `${fromDeg}° to ${toDeg}°`;

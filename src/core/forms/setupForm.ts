@@ -64,8 +64,14 @@ export function setupFormOf(session: Session): SetupForm {
   };
 }
 
+/** Unlike a new session set up after it, a session being edited keeps its day's conditions. */
+export function editFormOf(session: Session): SetupForm {
+  const form = setupFormOf(session);
+  return session.sheet ? { ...form, sheet: { ...form.sheet, conditions: session.sheet.conditions } } : form;
+}
+
 export const modeOf = (form: SetupForm): Mode => (form.typed || form.job === 'crankshaft' ? 'single' : form.mode);
-const isSingleRunout = (form: SetupForm) => form.job === 'runout' && modeOf(form) === 'single';
+export const isSingleRunout = (form: SetupForm) => form.job === 'runout' && modeOf(form) === 'single';
 export const usesSizeLimits = (form: SetupForm) => isSingleRunout(form) && form.hasSizeLimits;
 export const usesThreshold = (form: SetupForm) => form.job === 'runout' && !usesSizeLimits(form);
 

@@ -16,10 +16,17 @@ const PRESENT_PAINT = { stroke: Colors.brand, strokeWidth: 2 };
 const PREVIOUS_PAINT = { stroke: Colors.faint, strokeWidth: 2 };
 
 /** One plane's deflection along the engine, between each crank's limits, over the previous measurement. */
-export function deflectionPlot(session: CrankSession, previous: CrankSession | null, plane: Plane, size: Size): Drawing {
+export function deflectionPlot(
+  session: CrankSession,
+  previous: CrankSession | null,
+  plane: Plane,
+  size: Size,
+): Drawing {
   const cranks = crankResults(session.sheet);
   const measured = (results: CrankResult[]) =>
-    results.flatMap(({ number, deflection, limits }) => (deflection ? [{ number, limits, mm: deflection[plane] }] : []));
+    results.flatMap(({ number, deflection, limits }) =>
+      deflection ? [{ number, limits, mm: deflection[plane] }] : [],
+    );
   const present = measured(cranks);
   const earlier = measured(previous ? crankResults(previous.sheet) : []);
   const bounds = [

@@ -89,5 +89,9 @@ export function dialNeedle(side: number): Drawing {
   const half = Math.max(1, side * 0.016);
   const blade = polygon([middle, side * 0.06], [middle + half, side * 0.6], [middle - half, side * 0.6]);
   const hub = circle([middle, middle], half * 2);
-  return { width: side, height: side, shapes: [path(blade, { fill: Colors.accent }), path(hub, { fill: Colors.text })] };
+  return {
+    width: side,
+    height: side,
+    shapes: [path(blade, { fill: Colors.accent }), path(hub, { fill: Colors.text })],
+  };
 }

@@ -1,9 +1,7 @@
 import { Colors } from '../../constants/Colors';
 import type { MeasuredSession } from '../analysis/measurement';
-import { formatMoment } from '../dates';
-import { isDemo, STAGE_LABELS } from '../session';
+import { runLabel } from '../describe/facts';
 import type { AngleInterval } from '../settings';
-import { joinDetails } from '../text';
 import type { Unit } from '../units';
 import { lineEntry, withLegend } from './legend';
 import { polarGrid } from './polarGrid';
@@ -13,7 +11,12 @@ import type { Drawing } from './shapes';
 const COLOURS = [Colors.highlight, Colors.brand];
 
 /** Two runs on one polar plot, each about its own mean level, since the gauge was set anew between them. */
-export function overlayPlot(runs: MeasuredSession[], width: number, unit: Unit, interval: AngleInterval): Drawing | null {
+export function overlayPlot(
+  runs: MeasuredSession[],
+  width: number,
+  unit: Unit,
+  interval: AngleInterval,
+): Drawing | null {
   const traces = runs.map(({ session, measurement }, at) => {
     const level = measurement.runout.offset?.fit[0] ?? session.avg ?? 0;
     const degrees = measurement.included.degrees
@@ -24,11 +27,9 @@ export function overlayPlot(runs: MeasuredSession[], width: number, unit: Unit, 
   if (traces.some(({ degrees }) => degrees.length === 0)) return null;
   const values = traces.flatMap(({ degrees }) => degrees.flatMap(({ min, max }) => [min, max]));
   const grid = polarGrid(width, values, unit);
-  const lines = traces.flatMap(({ session, degrees, colour }) => polarTrace(grid, degrees, session.exclusions.arcs, colour));
-  const entries = traces.map(({ session, colour }) => {
-    const { stage, startedAt } = session;
-    const text = joinDetails(stage && STAGE_LABELS[stage], formatMoment(startedAt), isDemo(session) && 'DEMO');
-    return lineEntry(text, { stroke: colour, strokeWidth: 2 });
-  });
+  const lines = traces.flatMap(({ session, degrees, colour }) =>
+    polarTrace(grid, degrees, session.exclusions.arcs, colour),
+  );
+  const entries = traces.map(({ session, colour }) => lineEntry(runLabel(session), { stroke: colour, strokeWidth: 2 }));
   return withLegend({ width, height: width, shapes: [...grid.draw(interval), ...lines] }, entries);
 }

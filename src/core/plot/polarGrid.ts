@@ -1,4 +1,4 @@
-import { nice, range as steps } from 'd3-array';
+import { least, nice, range as steps, sum } from 'd3-array';
 import { Colors } from '../../constants/Colors';
 import { TURN_DEG } from '../angles';
 import type { AngleInterval } from '../settings';
@@ -12,6 +12,8 @@ const LABEL_MARGIN = 32;
 /** The offset that keeps the lowest reading off the centre, so that the shape stays visible. */
 const HUB_SHARE = 0.34;
 const RINGS = 4;
+/** Near enough to upright that the labels stack without touching. */
+const SCALE_DIRECTIONS = [0, 180, 15, 345, 165, 195, 30, 330, 150, 210];
 
 export interface PolarGrid {
   centre: XY;
@@ -19,7 +21,8 @@ export interface PolarGrid {
   range: Range;
   radiusOf(mm: number): number;
   place(deg: number, mm: number): XY;
-  draw(intervalDeg: AngleInterval): Shape[];
+  /** `trace` is where the data will be drawn, which the radial scale keeps clear of. */
+  draw(intervalDeg: AngleInterval, trace: { deg: number; mean: number }[]): Shape[];
 }
 
 /** A polar grid whose rings are round in `unit` and take in all of `values`. */
@@ -32,9 +35,19 @@ export function polarGrid(side: number, values: number[], unit: Unit): PolarGrid
   const hubRadius = outerRadius * HUB_SHARE;
   const radiusOf = scaleOf(range, hubRadius, outerRadius);
 
-  function draw(intervalDeg: AngleInterval) {
+  const place = (deg: number, mm: number) => around(centre, radiusOf(mm), deg);
+
+  const draw: PolarGrid['draw'] = (intervalDeg, trace) => {
     // Widened a little, so that rounding drops no ring at either end.
     const rings = lengthTicks(rangeOver([min, max], spanOf(range) * 1.002), unit, RINGS);
+    const taken = trace.map(({ deg, mean }) => place(deg, mean));
+    const overstruck = (deg: number) =>
+      sum(rings, ({ at, text }) => {
+        const [x, y] = place(deg, at);
+        return taken.filter((point) => Math.abs(point[0] - x) < textWidth(text) / 2 && Math.abs(point[1] - y) < 6)
+          .length;
+      });
+    const scaleDeg = least(SCALE_DIRECTIONS, overstruck) ?? 0;
     const angles = steps(0, TURN_DEG, intervalDeg);
     // Thirty-six labels would touch, so at 10° every third line is labelled and drawn darker.
     const labelled = angles.filter((deg) => intervalDeg !== 10 || deg % 30 === 0);
@@ -50,10 +63,10 @@ export function polarGrid(side: number, values: number[], unit: Unit): PolarGrid
       path(rings.map(({ at }) => circle(centre, radiusOf(at))).join(''), { stroke: Colors.faint, strokeWidth: 0.5 }),
       path(circle(centre, hubRadius) + circle(centre, outerRadius), { stroke: Colors.faint, strokeWidth: 1 }),
       ...labelled.map((deg) => label(`${deg}°`, around(centre, outerRadius + 19, deg), { fill: Colors.text })),
-      ...rings.flatMap(({ at, text }) => ringLabel(text, around(centre, radiusOf(at), 0))),
+      ...rings.flatMap(({ at, text }) => ringLabel(text, place(scaleDeg, at))),
       label(unit, centre, { fontWeight: 'bold' }),
     ];
-  }
+  };
 
-  return { centre, outerRadius, range, radiusOf, place: (deg, mm) => around(centre, radiusOf(mm), deg), draw };
+  return { centre, outerRadius, range, radiusOf, place, draw };
 }

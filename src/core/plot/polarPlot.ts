@@ -95,7 +95,9 @@ function fitLayers(grid: PolarGrid, shifts: number[], { measurement, centred }: 
   const { offset } = measurement.runout;
   if (!offset) return [];
   const { min, max } = grid.range;
-  const curve = steps(0, TURN_DEG, 3).map((deg) => grid.place(deg, clamp(fitAt(offset.fit, deg) - shifts[deg], min, max)));
+  const curve = steps(0, TURN_DEG, 3).map((deg) =>
+    grid.place(deg, clamp(fitAt(offset.fit, deg) - shifts[deg], min, max)),
+  );
   const fit = { shapes: [path(polygon(...curve), FIT_PAINT, 'fit')], entry: lineEntry('Fit', FIT_PAINT) };
   const deg = offset.highSpotDeg;
   if (centred || deg === null) return [fit];
@@ -112,22 +114,24 @@ export function polarPlot(spec: PolarPlotSpec): Drawing | null {
   const place = (deg: number, mm: number) => around(grid.centre, radiusOf(mm), deg);
 
   const behind = band ? [bandLayer(grid, band, session)] : [];
-  const inFront = [...fitLayers(grid, shifts, spec), ...extremeLayers(grid, included, spec).reverse()];
+  const fitted = fitLayers(grid, shifts, spec);
+  const inFront = extremeLayers(grid, included, spec);
   if (excluded.length > 0) {
     const grey = (places: XY[], id?: string) => path(dots(places, 2.2), { fill: Colors.faint }, id);
     const places = excluded.flatMap(({ deg, min, max }) => [place(deg, min), place(deg, max)]);
-    inFront.unshift({ shapes: [grey(places, 'excluded')], entry: { text: 'Excluded', symbol: (at) => grey([at]) } });
+    inFront.push({ shapes: [grey(places, 'excluded')], entry: { text: 'Excluded', symbol: (at) => grey([at]) } });
   }
   const shapes = [
     ...behind.flatMap((layer) => layer.shapes),
     ...grid.draw(intervalDeg),
+    ...fitted.flatMap((layer) => layer.shapes),
     ...(included.length > 0 ? polarTrace(grid, included, session.exclusions.arcs, Colors.brand) : []),
     ...inFront.flatMap((layer) => layer.shapes),
   ];
   if (selected && selected.angleDeg !== null) {
     shapes.push(selectionMark(place(selected.angleDeg, selected.value - shifts[selected.angleDeg])));
   }
-  const entries = [...behind, ...inFront].reverse().map(({ entry }) => entry);
+  const entries = [...inFront, ...fitted, ...behind].map(({ entry }) => entry);
   return withLegend({ width, height: width, shapes }, entries);
 }
 

@@ -51,7 +51,13 @@ export const textWidth = (text: string) => text.length * LABEL_SIZE * 0.58;
 const tidy = (value: number) => Math.round(value * 10) / 10;
 const pair = ([x, y]: XY) => `${tidy(x)} ${tidy(y)}`;
 
-export const path = (d: string, paint: Paint, id?: string): PathShape => ({ kind: 'path', d, id, fill: 'none', ...paint });
+export const path = (d: string, paint: Paint, id?: string): PathShape => ({
+  kind: 'path',
+  d,
+  id,
+  fill: 'none',
+  ...paint,
+});
 
 /** Text whose middle, not its baseline, is at the given height. */
 export function label(text: string, [x, y]: XY, style: Partial<TextShape> = {}): TextShape {

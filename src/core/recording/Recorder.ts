@@ -52,6 +52,11 @@ export class Recorder {
     return this.state === 'recording' && this.plan.mode === 'single';
   }
 
+  get nextStepDeg() {
+    const { steps } = this.plan;
+    return steps === null ? null : steppedAngle(this.series.length, steps);
+  }
+
   get isAutoStopStuck() {
     const waited = this.plan.autoStopTurn && this.elapsedMs > STUCK_AFTER_MS;
     return waited && this.turn.sweptDeg <= SENSOR_JITTER_DEG && (this.series.statistics?.tir ?? 0) > 0;
@@ -122,9 +127,7 @@ export class Recorder {
 
   private store({ value, angleDeg }: Point, trigger: Trigger) {
     const index = this.series.length;
-    const { steps } = this.plan;
-    const angle = steps === null ? angleDeg : steppedAngle(index, steps);
-    this.series.add({ index, tMs: this.elapsedMs, value, angleDeg: angle, trigger });
+    this.series.add({ index, tMs: this.elapsedMs, value, angleDeg: this.nextStepDeg ?? angleDeg, trigger });
     this.sampled.emit();
     if (this.series.length >= Limits.samples) this.finish('limit');
   }

@@ -71,6 +71,10 @@ export class Series {
     };
   }
 
+  get last() {
+    return this.length > 0 ? this.at(this.length - 1) : null;
+  }
+
   slice(from: number, to: number): Sample[] {
     return Array.from({ length: to - from }, (_, offset) => this.at(from + offset));
   }

@@ -17,7 +17,8 @@ const BADGES: Record<Outcome, { colour: string; icon: string }> = {
 export const isolated = (text: string) => markup`<bdi>${text}</bdi>`;
 
 /** A titled part that is never split between pages. */
-export const section = (title: Content, body: Content) => markup`<section class="whole"><h2>${title}</h2>${body}</section>`;
+export const section = (title: Content, body: Content) =>
+  markup`<section class="whole"><h2>${title}</h2>${body}</section>`;
 
 export const flowingSection = (title: Content, body: Content) => markup`<section><h2>${title}</h2>${body}</section>`;
 

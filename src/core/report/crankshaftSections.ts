@@ -1,6 +1,14 @@
 import { crankResults } from '../crankshaft/deflection';
 import { POSITION_NAMES, POSITIONS } from '../crankshaft/sheet';
-import { FORMULAS, readingText, RESULT_KEYS, RESULT_LABELS, resultText, TYPED_MARK } from '../crankshaft/sheetText';
+import {
+  FORMULAS,
+  OVER_NOTE,
+  positionText,
+  RESULT_KEYS,
+  RESULT_LABELS,
+  resultCell,
+  TYPED_NOTE,
+} from '../crankshaft/sheetText';
 import { limitText } from '../describe/figures';
 import { deflectionPlot, PLANES } from '../plot/deflectionPlot';
 import type { CrankSession } from '../session';
@@ -17,10 +25,10 @@ export function crankshaftResult(session: CrankSession, previous: CrankSession |
   const cranks = crankResults(sheet);
   const rows = cranks.map((crank) => [
     crank.number,
-    ...POSITIONS.map((position) => readingText(crank, position, session)),
+    ...POSITIONS.map((position) => positionText(crank, position, session)),
     ...RESULT_KEYS.map((key) => {
-      const { text, isOver } = resultText(crank, key, sheet, session);
-      return isOver ? judged(`${text} !`, key === 'v' || key === 'h' ? 'fail' : 'unfinished') : text;
+      const { text, outcome } = resultCell(crank, key, sheet, session);
+      return outcome ? judged(text, outcome) : text;
     }),
   ]);
   const plots = PLANES.map(
@@ -32,8 +40,8 @@ export function crankshaftResult(session: CrankSession, previous: CrankSession |
     verdictBlock(session, `Limits: ${limitText(session)}`, options.includeTir),
     gridTable(['Crank', ...POSITIONS, ...RESULT_KEYS.map((key) => RESULT_LABELS[key])], rows),
     markup`<p class="caption">Values in ${unit}, by crankpin position: ${positions}. ${FORMULAS}
-      The checks allow ${formatExact(sheet.allowanceMm, session)} ${unit}. ! marks a figure past its limit or allowance.
-      ${cranks.some(({ typed }) => typed.length > 0) && `${TYPED_MARK} marks a typed reading.`}</p>`,
-    options.includeLine && markup`<div class="row whole" style="padding-top: 10px">${plots}</div>`,
+      The checks allow ${formatExact(sheet.allowanceMm, session)} ${unit}. ${OVER_NOTE}
+      ${cranks.some(({ typed }) => typed.length > 0) && TYPED_NOTE}</p>`,
+    options.includeLine && markup`<div class="row whole plots">${plots}</div>`,
   ];
 }

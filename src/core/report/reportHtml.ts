@@ -1,6 +1,6 @@
 import type { MeasuredSession } from '../analysis/measurement';
 import { formatZonedMoment } from '../dates';
-import { sessionFacts, stationText, withText, type Fact } from '../describe/facts';
+import { reportSubject, sessionFacts, stationText, withText, type Fact } from '../describe/facts';
 import { isCrankSession, isDemo, type CrankSession, type Session } from '../session';
 import type { AngleInterval } from '../settings';
 import { joinDetails } from '../text';
@@ -41,8 +41,7 @@ function positionText({ lat, lon, accuracyM }: Position) {
   return `${side(lat, 'N', 'S')}, ${side(lon, 'E', 'W')} (${accuracy})`;
 }
 
-const factsWithout = (session: Session, ...stated: string[]) =>
-  sessionFacts(session).filter(([name]) => !stated.includes(name));
+const without = (facts: Fact[], ...stated: string[]) => facts.filter(([name]) => !stated.includes(name));
 
 function factColumns(facts: Fact[], photo: string | null) {
   if (photo) {
@@ -53,10 +52,8 @@ function factColumns(facts: Fact[], photo: string | null) {
 }
 
 function summary({ runs, draft, position }: ReportContent) {
-  const [{ session }] = runs;
-  const subject: Fact[] = runs.length === 1 ? factsWithout(session, 'Company') : [['Machine ID', session.machineId]];
   const facts = withText([
-    ...subject,
+    ...without(reportSubject(runs.map(({ session }) => session)), 'Company'),
     ['Gauge serial', draft.gaugeSerial],
     ['Calibrated', draft.gaugeCalibratedOn],
     ['Location', position ? positionText(position) : ''],
@@ -72,7 +69,7 @@ function results({ runs, draft, intervalDeg }: ReportContent): Content {
     const body = isCrankSession(session)
       ? crankshaftResult(session, run.previous, draft)
       : runoutResult(run, draft, intervalDeg);
-    const facts = factColumns(factsWithout(session, 'Company', 'Machine ID', 'Point'), null);
+    const facts = factColumns(without(sessionFacts(session), 'Company', 'Machine ID', 'Point'), null);
     return [
       section(isolated(joinDetails(name, isDemo(session) && 'DEMO')), [
         isOneOfSeveral && markup`<div style="padding-bottom: 8px">${facts}</div>`,

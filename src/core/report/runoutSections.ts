@@ -1,8 +1,16 @@
 import type { MeasuredSession } from '../analysis/measurement';
-import { capabilityOf, classifySize } from '../analysis/sizeLimits';
-import { capabilityFigures, extentFigures, limitText, readingText } from '../describe/figures';
-import { runoutFigures, spreadFigures, tirFigure, tirText } from '../describe/figures';
-import { exclusionFinding, readingNumber, runoutFinding } from '../describe/findings';
+import { capabilityOf, classifySize, SIZE_LABELS } from '../analysis/sizeLimits';
+import {
+  capabilityFigures,
+  extentFigures,
+  limitText,
+  readingText,
+  runoutFigures,
+  spreadFigures,
+  tirFigure,
+  tirText,
+} from '../describe/figures';
+import { exclusionFinding, hasRunoutToTell, readingNumber, runoutFinding } from '../describe/findings';
 import { linePlot, usualXColumn } from '../plot/linePlot';
 import { polarPlot } from '../plot/polarPlot';
 import type { SizeLimits } from '../session';
@@ -24,7 +32,7 @@ function plots(run: MeasuredSession, { includeLine, includePolar }: ReportOption
   const xColumn = usualXColumn(session);
   const { unit, sizeLimits } = session;
   const line = includeLine && linePlot({ ...measurement, ...size, unit, sizeLimits, xColumn, zoom: null });
-  return markup`<div class="row whole" style="padding-top: 6px">
+  return markup`<div class="row whole plots">
     ${line && markup`<figure><h3>Reading against ${xColumn === 'tMs' ? 'time' : 'sample'}</h3>${svgOf(line)}</figure>`}
     ${polar && markup`<figure class="fixed"><h3>Reading against angle</h3>${svgOf(polar)}</figure>`}
   </div>`;
@@ -37,14 +45,14 @@ export function runoutResult(run: MeasuredSession, options: ReportOptions, inter
     ? `Size limits ${limitText(session)}`
     : `TIR ${tirText(session)} ${unit}, limit ${limitText(session)}`;
   const exclusion = exclusionFinding(run);
-  const showsAnalysis = !sizeLimits || measurement.runout.offset !== null;
+
   return [
     verdictBlock(session, basis, options.includeTir),
     figureRow([tirFigure(session), ...spreadFigures(session), ...extentFigures(session)]),
     exclusion && markup`<p class="caveat">${exclusion}</p>`,
     sizeLimits && figureRow(capabilityFigures(capabilityOf(measurement.included, sizeLimits), session)),
     figureRow(runoutFigures(measurement.runout, session)),
-    showsAnalysis && markup`<p><b>${runoutFinding(measurement.runout, session)}</b></p>`,
+    hasRunoutToTell(run) && markup`<p><b>${runoutFinding(measurement.runout, session)}</b></p>`,
     plots(run, options, intervalDeg),
   ];
 }
@@ -52,7 +60,11 @@ export function runoutResult(run: MeasuredSession, options: ReportOptions, inter
 export function batchReadings({ session, measurement: { included } }: MeasuredSession, limits: SizeLimits) {
   const rows = included.slice(0, Math.min(included.length, MOST_PRINTED_READINGS)).map(({ index, value }) => {
     const size = classifySize(value, limits);
-    return [readingNumber(index), readingText(value, session), size === 'good' ? size : judged(size, 'fail')];
+    return [
+      readingNumber(index),
+      readingText(value, session),
+      judged(SIZE_LABELS[size], size === 'good' ? 'pass' : 'fail'),
+    ];
   });
   const perColumn = Math.ceil(rows.length / READING_COLUMNS);
   const columns = Array.from({ length: READING_COLUMNS }, (_, at) => rows.slice(at * perColumn, (at + 1) * perColumn));
@@ -60,6 +72,8 @@ export function batchReadings({ session, measurement: { included } }: MeasuredSe
     (column) => markup`<div>${column.length > 0 && gridTable(['No.', session.unit, 'Size'], column)}</div>`,
   );
   const title =
-    rows.length < included.length ? `First ${rows.length} of ${included.length} readings (the CSV has all)` : 'Readings';
+    rows.length < included.length
+      ? `First ${rows.length} of ${included.length} readings (the CSV has all)`
+      : 'Readings';
   return flowingSection(title, markup`<div class="row">${tables}</div>`);
 }

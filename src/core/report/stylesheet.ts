@@ -7,7 +7,7 @@ export const stylesheet = ({ width, height, margin }: Paper) =>
   new Markup(`
 @page { size: ${width}pt ${height}pt; margin: ${margin}pt; }
 * { box-sizing: border-box; }
-body { margin: 0; color: ${Colors.text}; font: 12px/1.35 -apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif;
+body { margin: 0 1px; color: ${Colors.text}; font: 12px/1.35 -apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif;
   overflow-wrap: anywhere; font-variant-ligatures: no-common-ligatures; -webkit-text-size-adjust: none; }
 h1, h2, h3, p, figure { margin: 0; }
 svg { display: block; max-width: 100%; height: auto; }
@@ -36,7 +36,8 @@ h3 { font-size: 11px; margin-bottom: 2px; }
 .verdict { display: flex; align-items: center; gap: 14px; margin-bottom: 8px; }
 .verdict svg { flex: none; }
 .caveat { color: ${Colors.caution}; font-weight: 700; }
-.figures { display: flex; margin: 4px 0; border: 1px solid ${Colors.rule}; border-radius: 6px; }
+.plots { padding-top: 12px; }
+.figures { display: flex; margin: 7px 0; border: 1px solid ${Colors.rule}; border-radius: 6px; }
 .figures div { flex: 1 1 auto; padding: 5px 10px; border-left: 1px solid ${Colors.rule}; white-space: nowrap; }
 .figures div:first-child { border-left: 0; }
 .figures b { font-size: 17px; }

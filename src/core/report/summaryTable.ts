@@ -1,9 +1,10 @@
 import { verdictOf } from '../analysis/verdict';
 import { formatDay } from '../dates';
 import { angleText, lengthText, limitText, tirText } from '../describe/figures';
+import { remarksOn } from '../describe/findings';
 import { commonDisplay } from '../machine';
-import { isDemo, STAGE_LABELS, type Session } from '../session';
-import { countOf, NO_FIGURE } from '../text';
+import { STAGE_LABELS, type Session } from '../session';
+import { NO_FIGURE } from '../text';
 import { gridTable, isolated, judged } from './blocks';
 import { markup } from './markup';
 
@@ -13,13 +14,11 @@ export function summaryTable(sessions: Session[], showsVerdict: boolean) {
   const { unit } = display;
   const rows = sessions.map((session) => {
     const verdict = verdictOf(session);
-    const excluded = session.sampleCount - session.includedCount;
-    const remarks = [isDemo(session) && 'DEMO', ...(verdict?.caveats ?? [])];
-    if (excluded > 0) remarks.push(`${countOf(excluded, 'reading')} excluded`);
+
     return [
       [
         isolated(session.point || session.name),
-        remarks.map((remark) => remark && markup`<span class="caption">${remark}</span>`),
+        remarksOn(session).map((remark) => markup`<span class="caption">${remark}</span>`),
       ],
       session.stage ? STAGE_LABELS[session.stage] : NO_FIGURE,
       formatDay(session.startedAt),

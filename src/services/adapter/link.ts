@@ -27,8 +27,7 @@ export interface DemoLink extends Link {
 }
 
 export type Device = { id: string; name: string } & (
-  | { transport: 'wifi'; host: string; port: number }
-  | { transport: 'ble' | 'demo'; host: null; port: null }
+  { transport: 'wifi'; host: string; port: number } | { transport: 'ble' | 'demo'; host: null; port: null }
 );
 
 export const DEMO_DEVICE: Device = { id: 'demo', name: 'Demo adapter', transport: 'demo', host: null, port: null };
@@ -40,4 +39,8 @@ export function wifiDevice(host: string, port: number): Device {
   return { id: `wifi:${name}`, name, transport: 'wifi', host, port };
 }
 
-export const originOf = ({ id, name, transport }: Device): Origin => ({ source: transport, deviceId: id, deviceName: name });
+export const originOf = ({ id, name, transport }: Device): Origin => ({
+  source: transport,
+  deviceId: id,
+  deviceName: name,
+});

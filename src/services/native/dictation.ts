@@ -19,7 +19,9 @@ async function installedLanguage() {
 export const dictation: Dictation = {
   async isOffered() {
     const speech = await recogniser().catch(() => null);
-    return speech !== null && speech.isRecognitionAvailable() && (await speech.getPermissionsAsync()).status !== 'denied';
+    return (
+      speech !== null && speech.isRecognitionAvailable() && (await speech.getPermissionsAsync()).status !== 'denied'
+    );
   },
   requestAccess: async () => (await (await recogniser()).requestPermissionsAsync()).granted,
   async listen({ onText, onEnd }) {

@@ -4,4 +4,5 @@ import type { Outbox } from '../output';
 export const canEmail = isAvailableAsync;
 
 /** The composer's answer is dropped, since Android says "sent" even on cancel. */
-export const email: Outbox['email'] = async ({ uri }, subject) => void (await composeAsync({ subject, attachments: [uri] }));
+export const email: Outbox['email'] = async ({ uri }, subject) =>
+  void (await composeAsync({ subject, attachments: [uri] }));

@@ -7,7 +7,8 @@ async function reencode(uri: string, { type, longestSide }: PictureFormat) {
   const context = ImageManipulator.manipulate(uri);
   const upright = await context.renderAsync();
   const { width, height } = upright;
-  if (Math.max(width, height) > longestSide) context.resize(width > height ? { width: longestSide } : { height: longestSide });
+  if (Math.max(width, height) > longestSide)
+    context.resize(width > height ? { width: longestSide } : { height: longestSide });
   const image = await context.renderAsync();
   const format = type === 'png' ? SaveFormat.PNG : SaveFormat.JPEG;
   const saved = await image.saveAsync({ format, compress: 0.85, base64: true });
@@ -20,7 +21,9 @@ export const createPictures = (discard: (uri: string) => void): Pictures => ({
   // The system's picker hands over the chosen photo without any permission.
   requestAccess: async (source) => source === 'library' || (await requestCameraPermissionsAsync()).granted,
   async pick(source, format) {
-    const { assets } = await (source === 'camera' ? launchCameraAsync : launchImageLibraryAsync)({ mediaTypes: ['images'] });
+    const { assets } = await (source === 'camera' ? launchCameraAsync : launchImageLibraryAsync)({
+      mediaTypes: ['images'],
+    });
     if (!assets) return null;
     const saved = await reencode(assets[0].uri, format).finally(() => discard(assets[0].uri));
     discard(saved.uri);

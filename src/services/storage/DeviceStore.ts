@@ -16,7 +16,9 @@ export class DeviceStore {
   }
 
   async list() {
-    return (await this.database.read<Row>('SELECT * FROM devices ORDER BY last_connected_at DESC')).map(devices.fromRow);
+    return (await this.database.read<Row>('SELECT * FROM devices ORDER BY last_connected_at DESC')).map(
+      devices.fromRow,
+    );
   }
 
   forget(id: string) {

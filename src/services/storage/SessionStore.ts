@@ -76,7 +76,10 @@ export class SessionStore {
   /** With its samples, and every report that covers it. */
   remove(id: string) {
     return this.database.write(async (sql) => {
-      await sql.runAsync('DELETE FROM reports WHERE id IN (SELECT report_id FROM report_sessions WHERE session_id = ?)', [id]);
+      await sql.runAsync(
+        'DELETE FROM reports WHERE id IN (SELECT report_id FROM report_sessions WHERE session_id = ?)',
+        [id],
+      );
       await sql.runAsync('DELETE FROM sessions WHERE id = ?', [id]);
     });
   }

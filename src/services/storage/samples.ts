@@ -40,7 +40,8 @@ export async function loadSeries(database: Database, sessionId: string, breathe:
   await inSlices(count, breathe, async (from, to) => {
     const [{ columns }] = await database.read<{ columns: string }>(SELECT, sessionId, from, to);
     const [index, tMs, nm, angleDeg, trigger] = JSON.parse(columns) as number[][];
-    for (let at = 0; at < index.length; at++) series.addRow(index[at], tMs[at], nm[at] / 1e6, angleDeg[at], trigger[at]);
+    for (let at = 0; at < index.length; at++)
+      series.addRow(index[at], tMs[at], nm[at] / 1e6, angleDeg[at], trigger[at]);
     series.updatePyramid();
   });
   return series;

@@ -64,6 +64,10 @@ export class Recording extends Job {
     return this.recorder.takesSingles;
   }
 
+  override get live() {
+    return this.row.source === 'typed' ? this.recorder.series.last : super.live;
+  }
+
   start(): Refusal | null {
     if (this.recorder.state !== 'ready') return null;
     const isConnected = this.usesGauge && this.runtime.gauge.status === 'connected';
@@ -162,7 +166,8 @@ export class Recording extends Job {
   }
 
   private onStateChange() {
-    if (this.recorder.state === 'complete') this.row = { ...this.row, endedAt: this.runtime.clock.date().toISOString() };
+    if (this.recorder.state === 'complete')
+      this.row = { ...this.row, endedAt: this.runtime.clock.date().toISOString() };
     this.saver.saveNow();
     this.takeWaitingPresses();
   }

@@ -54,8 +54,8 @@ export class SheetJob extends Job {
     this.change(this.crank, (readings) => readings.slice(0, -1));
   }
 
-  retake() {
-    this.change(this.crank, () => []);
+  retake(crank: number) {
+    this.change(crank, () => []);
   }
 
   protected subscribe() {

@@ -4,5 +4,3 @@ export const OUTGOING = 'outgoing';
 export const REPORTS = 'reports';
 /** In the documents: the logo chosen in Settings. */
 export const LOGO = 'logo';
-
-export const lastPart = (path: string) => path.slice(path.lastIndexOf('/') + 1);

@@ -1,6 +1,6 @@
-import { measure, summarise, type MeasuredSession } from '../../core/analysis/measurement';
+import { measure, type MeasuredSession } from '../../core/analysis/measurement';
 import { previousSheet } from '../../core/machine';
-import { isCrankSession, type Exclusions, type Session, type SessionSetup } from '../../core/session';
+import { isCrankSession, type Session, type SessionSetup } from '../../core/session';
 import type { Breather } from '../../core/slices';
 import type { Runtime } from '../runtime';
 
@@ -12,19 +12,6 @@ export async function loadMeasured({ sessions }: Runtime, id: string, breathe: B
 
 export const loadPreviousSheet = async ({ sessions }: Runtime, session: Session) =>
   isCrankSession(session) ? previousSheet(session, await sessions.ofMachine(session.machineId)) : null;
-
-export async function saveExclusions(
-  { sessions }: Runtime,
-  run: MeasuredSession,
-  exclusions: Exclusions,
-  breathe: Breather,
-): Promise<MeasuredSession> {
-  const measurement = await measure(run.measurement.all, exclusions, breathe);
-  if (measurement.included.length === 0) throw new Error('That would leave no reading included.');
-  const session = { ...run.session, exclusions, ...summarise(measurement.all, measurement.included) };
-  await sessions.save(session);
-  return { session, measurement };
-}
 
 /** Changes how a session is named, shown and judged. What was measured, and how, stays. */
 export async function saveDetails({ sessions }: Runtime, id: string, edited: SessionSetup) {

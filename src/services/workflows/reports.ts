@@ -5,10 +5,11 @@ import { PICTURE_KINDS, type Position, type ReportDraft } from '../../core/repor
 import { reportHtml, type ReportedRun } from '../../core/report/reportHtml';
 import type { Session } from '../../core/session';
 import type { Breather } from '../../core/slices';
+import type { Folder } from '../folder';
 import type { SharedFile } from '../output';
 import type { Runtime } from '../runtime';
 import { writeOutgoing } from './exports';
-import { lastPart, REPORTS } from './folders';
+import { REPORTS } from './folders';
 import { loadMeasured, loadPreviousSheet } from './measured';
 import { loadLogo, savePicture } from './pictures';
 
@@ -74,7 +75,10 @@ export async function generateReport(
 }
 
 /** Files go first and the row follows, so a listed report always has its PDF. */
-export async function saveReport(runtime: Runtime, { id, createdAt, sessions, draft, position, file }: GeneratedReport) {
+export async function saveReport(
+  runtime: Runtime,
+  { id, createdAt, sessions, draft, position, file }: GeneratedReport,
+) {
   const { documents, cache } = runtime;
   const pdfPath = `${REPORTS}/${id}/${file.name}`;
   await documents.write(pdfPath, await cache.readBase64(file.path), { encoding: 'base64' });
@@ -95,7 +99,7 @@ export async function rememberGauge({ devices }: Runtime, { sessions, draft }: G
 }
 
 /** Checks that the file is there, because printing a missing one crashes Android. */
-export async function savedPdf({ documents }: Runtime, pdfPath: string): Promise<SharedFile> {
-  if (!(await documents.exists(pdfPath))) throw new Error('This report’s PDF is no longer on the phone.');
-  return { uri: documents.uri(pdfPath), name: lastPart(pdfPath), mimeType: PDF };
+export async function findPdf(folder: Folder, path: string): Promise<SharedFile> {
+  if (!(await folder.exists(path))) throw new Error('This report’s PDF is no longer on the phone.');
+  return { uri: folder.uri(path), name: path.slice(path.lastIndexOf('/') + 1), mimeType: PDF };
 }

@@ -16,7 +16,9 @@ const PROFILES: Record<string, Profile> = {
 const STANDARD_SERVICE = /^000018..-0000-1000-8000-00805f9b34fb$/;
 
 export const isLikelyGauge = ({ name, services }: Advertisement) =>
-  Object.values(PROFILES).some(({ service, namePattern }) => services.includes(service) || namePattern?.test(name ?? ''));
+  Object.values(PROFILES).some(
+    ({ service, namePattern }) => services.includes(service) || namePattern?.test(name ?? ''),
+  );
 
 /** Starts the device's profile or, for an unknown device, looks for text on its vendor services. */
 export async function startProfile(peripheral: Peripheral) {

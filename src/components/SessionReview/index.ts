@@ -1,0 +1,2 @@
+export { CrankshaftReview } from './CrankshaftReview';
+export { RunoutReview } from './RunoutReview';

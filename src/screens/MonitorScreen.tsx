@@ -1,0 +1,5 @@
+import { LineMonitor } from '../components/LineMonitor';
+
+export function MonitorScreen() {
+  return <LineMonitor />;
+}
