@@ -31,5 +31,6 @@ export function overlayPlot(
     polarTrace(grid, degrees, session.exclusions.arcs, colour),
   );
   const entries = traces.map(({ session, colour }) => lineEntry(runLabel(session), { stroke: colour, strokeWidth: 2 }));
-  return withLegend({ width, height: width, shapes: [...grid.draw(interval), ...lines] }, entries);
+  const tracePoints = traces.flatMap(({ degrees }) => degrees);
+  return withLegend({ width, height: width, shapes: [...grid.draw(interval, tracePoints), ...lines] }, entries);
 }

@@ -123,7 +123,7 @@ export function polarPlot(spec: PolarPlotSpec): Drawing | null {
   }
   const shapes = [
     ...behind.flatMap((layer) => layer.shapes),
-    ...grid.draw(intervalDeg),
+    ...grid.draw(intervalDeg, included),
     ...fitted.flatMap((layer) => layer.shapes),
     ...(included.length > 0 ? polarTrace(grid, included, session.exclusions.arcs, Colors.brand) : []),
     ...inFront.flatMap((layer) => layer.shapes),
