@@ -36,7 +36,8 @@ export function SettingsForm() {
   const runtime = useRuntime();
   const settings = useSettings();
   const { notify } = useDialogs();
-  const { data: logo = null } = useQuery(useCallback(() => loadLogo(runtime), [runtime]));
+  const { logoPath } = settings;
+  const { data: logo = null } = useQuery(useCallback(() => loadLogo(runtime, logoPath), [runtime, logoPath]));
   const [company, setCompany] = useState(settings.company);
 
   const save = (changes: Partial<Settings>) =>

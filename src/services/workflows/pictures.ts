@@ -15,8 +15,8 @@ export async function savePicture(folder: Folder, stem: string, dataUri: string)
   return path;
 }
 
-export async function loadLogo({ documents, settings }: Runtime) {
-  const { logoPath } = settings.current;
+/** Returns the file at `logoPath` as a data URI, or null if `logoPath` is null or the file is missing. */
+export async function loadLogo({ documents }: Runtime, logoPath: string | null) {
   if (logoPath === null || !(await documents.exists(logoPath))) return null;
   return `data:image/${LOGO_FORMAT.type};base64,${await documents.readBase64(logoPath)}`;
 }

@@ -34,7 +34,7 @@ export async function startingDraft(runtime: Runtime, sessions: Session[]): Prom
   return {
     ...(await runtime.devices.gaugeRecord(soleDeviceId(sessions) ?? '')),
     photo: null,
-    logo: await loadLogo(runtime),
+    logo: await loadLogo(runtime, runtime.settings.current.logoPath),
     signature: null,
     notes: '',
     signedBy: sessions[sessions.length - 1].operator,
