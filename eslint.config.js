@@ -26,7 +26,7 @@ const zones = [
 ];
 
 module.exports = defineConfig([
-  globalIgnores(['dist', 'android', 'ios', 'test-results', '**/.expo']),
+  globalIgnores(['**/dist', 'android', 'ios', 'test-results', '**/.expo']),
   expo,
   { rules: { 'import/no-restricted-paths': ['error', { zones }], eqeqeq: 'error' } },
   {
