@@ -23,7 +23,8 @@ export function useSetupForm(createForm: () => SetupForm) {
   function submit() {
     setTried(true);
     if (value) liftGuard();
-    else notify('Check the marked fields.');
+    // The invalid field may be scrolled out of view, so the snackbar repeats its error.
+    else notify(`Check the marked fields. ${Object.values(errors)[0]}`);
     return value;
   }
 

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Colors } from '../../constants/Colors';
 import { Layout, Shared } from '../../constants/Theme';
 import { useDeviceScan } from '../../hooks/useDeviceScan';
+import { useGauge } from '../../hooks/useGauge';
 import { useOpenSettings } from '../../hooks/useOpenSettings';
 import type { NearbyDevice } from '../../services/adapter/DeviceScan';
 import { bleDevice } from '../../services/adapter/link';
@@ -21,6 +22,7 @@ import type { TabProps } from './WifiForm';
 export function BleTab({ isConnecting, onConnect }: TabProps) {
   const { bottom } = useSafeAreaInsets();
   const openSettings = useOpenSettings();
+  const { activeDevice } = useGauge();
   const [isScanOn, setScanOn] = useState(true);
   // Android connects more reliably while it is not scanning.
   const { radioState, nearby, scanError } = useDeviceScan(isScanOn && !isConnecting);
@@ -29,8 +31,9 @@ export function BleTab({ isConnecting, onConnect }: TabProps) {
   }
 
   const isScanning = isScanOn && !isConnecting && scanError === null;
-  const gauges = nearby.filter(({ isLikelyGauge }) => isLikelyGauge);
-  const others = nearby.filter(({ isLikelyGauge }) => !isLikelyGauge);
+  const availableDevices = nearby.filter(({ id }) => id !== activeDevice?.id);
+  const gauges = availableDevices.filter(({ isLikelyGauge }) => isLikelyGauge);
+  const others = availableDevices.filter(({ isLikelyGauge }) => !isLikelyGauge);
   const namedFirst = [...others.filter(({ name }) => name), ...others.filter(({ name }) => !name)];
 
   function row({ id, name: advertised, rssi, isLikelyGauge }: NearbyDevice) {

@@ -20,7 +20,7 @@ const SHOWN_LINES = 60;
 const snapshot = ({ gauge: { feed }, clock }: Runtime) => ({
   lines: feed.log.slice(-SHOWN_LINES).reverse(),
   figures: [
-    { id: 'rate', label: 'Lines a second', text: feed.quality.linesPerSecond(clock.now()).toFixed(1) },
+    { id: 'rate', label: 'Lines a second', text: feed.quality.getLinesPerSecond(clock.now()).toFixed(1) },
     { id: 'lines', label: 'Lines', text: String(feed.quality.totalLines) },
     { id: 'bad', label: 'Bad lines', text: String(feed.quality.totalBad) },
   ],

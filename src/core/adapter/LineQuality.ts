@@ -1,6 +1,7 @@
 const WINDOW_MS = 5000;
 const SLOT_MS = 100;
 const SLOTS = WINDOW_MS / SLOT_MS;
+const MIN_RATE_INTERVAL_MS = 1000;
 const FEWEST_LINES = 5;
 const WORST_BAD_SHARE = 0.2;
 
@@ -8,9 +9,11 @@ const WORST_BAD_SHARE = 0.2;
 export class LineQuality {
   totalLines = 0;
   totalBad = 0;
+  private firstLineMs: number | null = null;
   private readonly slots = Array.from({ length: SLOTS }, () => ({ number: -Infinity, lines: 0, bad: 0 }));
 
   count(now: number, isBad: boolean) {
+    this.firstLineMs ??= now;
     const number = Math.floor(now / SLOT_MS);
     if (this.slots[number % SLOTS].number !== number) this.slots[number % SLOTS] = { number, lines: 0, bad: 0 };
     const slot = this.slots[number % SLOTS];
@@ -26,8 +29,11 @@ export class LineQuality {
     return lines >= FEWEST_LINES && this.recent(now, 'bad') / lines > WORST_BAD_SHARE;
   }
 
-  linesPerSecond(now: number) {
-    return (this.recent(now, 'lines') * 1000) / WINDOW_MS;
+  /** Averages over `WINDOW_MS`, or over the time since the first line while that is shorter. */
+  getLinesPerSecond(now: number) {
+    const elapsedMs = now - (this.firstLineMs ?? now);
+    const intervalMs = Math.min(WINDOW_MS, Math.max(MIN_RATE_INTERVAL_MS, elapsedMs));
+    return (this.recent(now, 'lines') * 1000) / intervalMs;
   }
 
   private recent(now: number, counter: 'lines' | 'bad') {

@@ -21,6 +21,7 @@ export function recordingWarnings(recording: Recording, gauge: Gauge, now: numbe
   const current = recording.current();
   const isStarved = isContinuous && recorder.state === 'recording' && !sendsOnlyPresses && !unusable;
   const warnings = [
+    recorder.holds.has('user') && 'Paused. Nothing is recorded until you tap Play.',
     recorder.holds.has('background') && 'Paused because Runtrue went to the background. Tap Play to go on.',
     isContinuous && sendsOnlyPresses && 'This gauge sends only when pressed. Go back and choose single mode.',
     isStarved && 'refusal' in current && `Nothing is being sampled. ${current.refusal}`,

@@ -52,6 +52,12 @@ test.each([
   expect(feed.quality.isPoor(0)).toBe(expected);
 });
 
+test.each([2000, 20_000])('the line rate of a 10 Hz source is correct after %i ms', (durationMs) => {
+  const feed = new Feed();
+  for (let timeMs = 0; timeMs < durationMs; timeMs += 100) feed.accept(VALID_LINE, timeMs);
+  expect(feed.quality.getLinesPerSecond(durationMs)).toBeCloseTo(10, 0);
+});
+
 test('isPoor resets when the bad lines leave the 5000 ms window', () => {
   const { quality } = createFeed(Array(6).fill(INVALID_LINE));
   expect(quality.isPoor(4900)).toBe(true);
