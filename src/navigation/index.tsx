@@ -57,7 +57,7 @@ export function AppNavigator() {
         <Stack.Screen name="QrScanner" component={QrScannerScreen} options={{ title: 'QR Scanner' }} />
         {/* A drag across a plot must not be taken for iOS's swipe back. */}
         <Stack.Screen name="Record" component={RecordScreen} options={{ gestureEnabled: false }} />
-        <Stack.Screen name="Crankshaft" component={CrankshaftScreen} options={{ title: 'Crankshaft Deflection' }} />
+        <Stack.Screen name="Crankshaft" component={CrankshaftScreen} />
         <Stack.Screen
           name="SessionReview"
           component={SessionReviewScreen}

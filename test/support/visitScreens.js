@@ -57,7 +57,7 @@ export async function visitScreens(app, onScreen) {
   await onScreen('Session Setup');
   await app.tapControl('Start');
   for (let count = 0; count < 5; count++) await app.tapControl('Take Reading');
-  await onScreen('Crankshaft Deflection');
+  await onScreen('Crankshaft');
   await openScreen('Review', 'Session Review');
   await app.goBack();
   await expect(app.getByTestId('session-row')).toHaveCount(2);

@@ -16,7 +16,8 @@ export function Field({ label, error, grows, ...props }: FieldProps) {
     <View style={grows && styles.grows}>
       <TextInput
         mode="outlined"
-        label={label}
+        // Paper clips the floating label at larger font scales.
+        label={<Text maxFontSizeMultiplier={1.2}>{label}</Text>}
         aria-label={label}
         error={error !== undefined}
         autoCorrect={false}

@@ -18,7 +18,9 @@ const Cell = memo(function Cell({ id, label, text, unit, ...fit }: CellProps) {
       <FittedNumber testID={`stat-${id}`} {...fit}>
         {text}
       </FittedNumber>
-      <Text style={styles.caption}>{unit ? `${label} (${unit})` : label}</Text>
+      <Text style={styles.caption} maxFontSizeMultiplier={1.3}>
+        {unit ? `${label} (${unit})` : label}
+      </Text>
     </View>
   );
 });

@@ -11,7 +11,7 @@ export function SearchField({ value, onChange }: { value: string; onChange(text:
       <Icon name="magnify" color={Colors.muted} />
       <TextInput
         aria-label="Search"
-        placeholder="Search machines and sessions"
+        placeholder="Search sessions"
         placeholderTextColor={Colors.muted}
         value={value}
         maxLength={Limits.fieldLength}

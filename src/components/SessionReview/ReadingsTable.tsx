@@ -56,7 +56,9 @@ export function ReadingsTable({ run, onToggle }: { run: MeasuredSession; onToggl
     <View style={[Shared.fill, Shared.column]}>
       <View style={[styles.row, styles.head]}>
         {cells(['No.', session.unit, session.sizeLimits ? 'Size' : 'Angle', 'Time', 'Trigger'], styles.heading)}
-        <Text style={[styles.heading, styles.use]}>Use</Text>
+        <Text maxFontSizeMultiplier={1.15} style={[styles.heading, styles.use]}>
+          Use
+        </Text>
       </View>
       <FlashList key={from} data={samples} extraData={session} renderItem={({ item }) => row(item)} />
       {all.length > PAGE_ROWS && (

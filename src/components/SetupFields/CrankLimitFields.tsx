@@ -73,7 +73,7 @@ export function CrankLimitFields(state: SetupFormState) {
       <PillButton
         mode="text"
         icon="plus"
-        label="Add limits for one crank"
+        label="Add per-crank limits"
         onPress={() => changeSheet({ overrides: [...sheet.overrides, { crank: '', limits: sheet.limits }] })}
       />
     </>

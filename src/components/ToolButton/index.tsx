@@ -14,7 +14,9 @@ interface Props {
 export function ToolButton({ label, isOn, ...props }: Props) {
   return (
     <Touchable role={isOn === undefined ? 'button' : 'checkbox'} aria-checked={isOn} style={styles.target} {...props}>
-      <Text style={[styles.pill, isOn && styles.on]}>{label}</Text>
+      <Text maxFontSizeMultiplier={1.3} style={[styles.pill, isOn && styles.on]}>
+        {label}
+      </Text>
     </Touchable>
   );
 }
