@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { parseLength } from '../src/core/forms/fields';
 import { useWatch } from '../src/hooks/useWatch';
+import { importDatabase } from './importDatabase';
 import { RIG_SWITCHES, type Rig, type RigSwitch } from './standIns/Rig';
 
 /** In a window as narrow as a phone or a tablet, the app has it all. */
@@ -53,6 +54,10 @@ export function DevFrame({ rig, children }: PropsWithChildren<{ rig: Rig }>) {
         <label>
           What dictation hears
           <input type="text" defaultValue={rig.speech} onChange={({ target }) => rig.setSpeech(target.value)} />
+        </label>
+        <label>
+          Replace the database with an export
+          <input type="file" onChange={({ target }) => target.files?.[0] && importDatabase(target.files[0])} />
         </label>
       </aside>
     </div>

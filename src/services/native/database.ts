@@ -1,4 +1,3 @@
 import { openDatabaseAsync } from 'expo-sqlite';
-import type { SqlConnection } from '../storage/Database';
 
-export const openDatabase = (): Promise<SqlConnection> => openDatabaseAsync('runtrue.db');
+export const openDatabase = () => openDatabaseAsync('runtrue.db');
