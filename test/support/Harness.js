@@ -6,7 +6,7 @@ import { SimulatedRadio } from '../../dev/standIns/SimulatedRadio';
 import { TYPED_ORIGIN } from '../../src/core/session';
 import { Signal } from '../../src/core/signal';
 import { bleDevice, originOf, wifiDevice } from '../../src/services/adapter/link';
-import { launch } from '../../src/services/workflows/launch';
+import { getRuntime } from '../../src/services/workflows/launch';
 import { recordingWarnings } from '../../src/services/workflows/notices';
 import { Recording } from '../../src/services/workflows/Recording';
 import { FakeClock } from './FakeClock';
@@ -49,7 +49,7 @@ export class Harness {
   }
 
   async launchApp() {
-    this.runtime = await launch({
+    this.runtime = await getRuntime({
       clock: this.clock,
       documents: this.documents,
       cache: this.cache,

@@ -2,7 +2,7 @@ import { useEffect, useState, type PropsWithChildren } from 'react';
 import { RuntimeProvider } from '../../context/RuntimeContext';
 import { messageOf } from '../../core/text';
 import type { Services } from '../../services';
-import { launch, type LaunchedRuntime } from '../../services/workflows/launch';
+import { getRuntime, type LaunchedRuntime } from '../../services/workflows/launch';
 import { loadIcons } from '../Icon';
 import { Loaded } from '../Loaded';
 
@@ -12,7 +12,7 @@ export function LaunchGate({ services, children }: PropsWithChildren<{ services:
 
   useEffect(() => {
     if (outcome) return;
-    Promise.all([launch(services), loadIcons()]).then(
+    Promise.all([getRuntime(services), loadIcons()]).then(
       ([data]) => setOutcome({ data }),
       (error) => setOutcome({ error: messageOf(error) }),
     );

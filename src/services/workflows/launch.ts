@@ -29,11 +29,26 @@ async function recover({ sessions, clock }: Runtime): Promise<Recovery> {
 
 export type LaunchedRuntime = Runtime & { recovery: Recovery };
 
-export async function launch(services: Services): Promise<LaunchedRuntime> {
+async function startRuntime(services: Services): Promise<LaunchedRuntime> {
   const runtime = await createRuntime(services);
   const recovery = await recover(runtime);
-  // Tidying is tried again at each launch, and must never keep the user from their sessions.
+  // A failed cleanup must not block startup. It runs again at the next launch.
   await removeStrayFiles(runtime).catch(() => {});
   services.onForeground((isForeground) => runtime.gauge.setForeground(isForeground));
   return { ...runtime, recovery };
+}
+
+const runtimeCache = new WeakMap<Services, Promise<LaunchedRuntime>>();
+
+/**
+ * Starts one runtime per `services` object; a failed start is not cached. Android remounts the React tree when it
+ * recreates the activity, and a second runtime would leak the gauge connection of the first.
+ */
+export function getRuntime(services: Services): Promise<LaunchedRuntime> {
+  const cachedRuntime = runtimeCache.get(services);
+  if (cachedRuntime) return cachedRuntime;
+  const runtime = startRuntime(services);
+  runtimeCache.set(services, runtime);
+  runtime.catch(() => runtimeCache.delete(services));
+  return runtime;
 }
