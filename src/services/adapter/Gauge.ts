@@ -78,6 +78,9 @@ export class Gauge {
     this.isForeground = isForeground;
     this.restartSilenceWatch();
     this.watchDeadline();
+    // A socket can be lost in the background without an event, and a non-streaming source has no idle timeout.
+    const isUnmonitoredSocket = this.device?.transport === 'wifi' && !this.feed.isStreaming;
+    if (isForeground && this.status === 'connected' && isUnmonitoredSocket) this.reconnect();
   }
 
   private onLine(line: string) {

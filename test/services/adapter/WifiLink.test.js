@@ -25,6 +25,18 @@ test('the link retries without overWifiOnly when the Wi-Fi interface is unreacha
   expect(await harness.connectDevice()).toBe(true);
 });
 
+test('the socket of a non-streaming source is reopened on return to the foreground', async () => {
+  await harness.connectDevice();
+  harness.foregroundSignal.emit(false);
+  harness.network.dropConnectionsWithoutEvent();
+  harness.foregroundSignal.emit(true);
+  await harness.clock.advanceTime(1000);
+
+  harness.sendText(formatLine(1));
+
+  expect(harness.gauge.current().value).toBe(1);
+});
+
 test('a socket that opens after the timeout is closed and ignored', async () => {
   harness.network.getConnectResult = () => null;
   await harness.connectDevice();
