@@ -1,5 +1,5 @@
-import { useMemo, useRef, useState, type PropsWithChildren } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { useEffect, useMemo, useRef, useState, type PropsWithChildren } from 'react';
+import { Keyboard, StyleSheet, Text } from 'react-native';
 import { Button, Dialog, Portal, Snackbar } from 'react-native-paper';
 import { Colors } from '../constants/Colors';
 import { Layout, Type } from '../constants/Theme';
@@ -42,6 +42,11 @@ export function DialogsProvider({ children }: PropsWithChildren) {
       });
     return { answer, confirm, withdraw: () => answer(false), notify: setNote };
   }, []);
+
+  // The keyboard would cover the dialog or the snackbar.
+  useEffect(() => {
+    if (question !== null || note !== null) Keyboard.dismiss();
+  }, [question, note]);
 
   return (
     <Provider value={dialogs}>

@@ -1,8 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Shared } from '../../constants/Theme';
+import { useSize } from '../../hooks/useSize';
 import { Footer } from '../Footer';
 
 interface Props extends PropsWithChildren {
@@ -16,17 +17,22 @@ const KEYBOARD_CLEARANCE = 56;
 
 export function Page({ children, footer, spacing = 'usual' }: Props) {
   const { bottom } = useSafeAreaInsets();
+  const [footerSize, onFooterLayout] = useSize();
   return (
     <View style={Shared.fill}>
       <KeyboardAwareScrollView
-        bottomOffset={KEYBOARD_CLEARANCE}
+        bottomOffset={KEYBOARD_CLEARANCE + (footerSize?.height ?? 0)}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         contentContainerStyle={[styles.grows, !footer && { paddingBottom: bottom }]}
       >
         <View style={[Shared.column, styles.grows, styles[spacing]]}>{children}</View>
       </KeyboardAwareScrollView>
-      {footer && <Footer>{footer}</Footer>}
+      {footer && (
+        <KeyboardStickyView offset={{ opened: bottom }} onLayout={onFooterLayout}>
+          <Footer>{footer}</Footer>
+        </KeyboardStickyView>
+      )}
     </View>
   );
 }
