@@ -18,7 +18,7 @@ export function SwitchRow({ label, hint, value, disabled, onChange }: Props) {
         <Text style={Type.body}>{label}</Text>
         {hint !== undefined && <Text style={Type.detail}>{hint}</Text>}
       </Pressable>
-      <Switch aria-label={label} value={value} disabled={disabled} onValueChange={onChange} />
+      <Switch accessibilityLabel={label} value={value} disabled={disabled} onValueChange={onChange} />
     </View>
   );
 }

@@ -29,6 +29,8 @@ export interface ReportContent {
   paper: Paper;
 }
 
+const DEMO_WARNING = 'DEMO: simulated readings, not a measurement';
+
 function titleOf(sessions: Session[]) {
   if (sessions.length > 1) return 'Machine Inspection Report';
   if (sessions[0].sheet) return 'Crankshaft Deflection Report';
@@ -80,10 +82,12 @@ function results({ runs, draft, intervalDeg }: ReportContent): Content {
   });
 }
 
-function closing({ draft: { notes, signature, signedBy }, createdAt }: ReportContent) {
+function renderNotesAndSignature({ draft: { notes, signature, signedBy }, createdAt, runs }: ReportContent) {
+  // iOS may print the table header on the first page only, so the signature page gets its own DEMO label.
+  const demoLabel = runs.some(({ session }) => isDemo(session)) && markup`<p class="demo">${DEMO_WARNING}</p>`;
   const paragraphs = notes.split(/\r\n?|\n/).map((line) => markup`<p class="lines" dir="auto">${line}</p>`);
   return markup`${notes !== '' && flowingSection('Notes', paragraphs)}
-    <section class="whole"><div class="row signature" style="min-height: 56px">
+    <section class="whole">${demoLabel}<div class="row signature" style="min-height: 56px">
       <div>${signature && markup`<img alt="Signature" src="${signature}">`}<span class="caption">Signature</span></div>
       <div>${isolated(signedBy)}<span class="caption">Name</span></div>
       <div>${formatZonedMoment(createdAt)}<span class="caption">Date</span></div>
@@ -105,7 +109,7 @@ export function reportHtml(content: ReportContent): string {
 </head><body><table class="sheet">
   <thead><tr><td><div class="running">
     <span>Runtrue report ${id.slice(0, 8).toUpperCase()} &nbsp; ${isolated(sessions[0].machineId)}</span>
-    ${sessions.some(isDemo) && markup`<span class="demo">DEMO: simulated readings, not a measurement</span>`}
+    ${sessions.some(isDemo) && markup`<span class="demo">${DEMO_WARNING}</span>`}
   </div></td></tr></thead>
   <tbody><tr><td>
     <header>
@@ -115,7 +119,7 @@ export function reportHtml(content: ReportContent): string {
     ${summary(content)}
     ${runs.length > 1 && flowingSection('Results', summaryTable(sessions, draft.includeTir))}
     ${results(content)}
-    ${closing(content)}
+    ${renderNotesAndSignature(content)}
   </td></tr></tbody>
 </table></body></html>`.text;
 }

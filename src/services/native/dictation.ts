@@ -1,9 +1,12 @@
+import { Platform } from 'react-native';
 import type { Dictation } from '../capture';
 import { languageTag } from './locale';
 
 /** Imported on use, because the import throws where the native module is absent. */
 const recogniser = async () => (await import('expo-speech-recognition')).ExpoSpeechRecognitionModule;
 
+/** Without continuous recognition, dictation ends at the first pause. Android supports it from API level 33. */
+const SUPPORTS_CONTINUOUS = Platform.OS !== 'android' || Platform.Version >= 33;
 const HARMLESS_ERRORS = ['aborted', 'no-speech', 'speech-timeout'];
 
 /** The language pack on the phone that best fits its language. With one, no audio leaves the phone. */
@@ -19,9 +22,10 @@ async function installedLanguage() {
 export const dictation: Dictation = {
   async isOffered() {
     const speech = await recogniser().catch(() => null);
-    return (
-      speech !== null && speech.isRecognitionAvailable() && (await speech.getPermissionsAsync()).status !== 'denied'
-    );
+    if (!speech?.isRecognitionAvailable()) return false;
+    // Android reports status 'denied' after a one-time grant expires, but `canAskAgain` stays true.
+    const { granted, canAskAgain } = await speech.getPermissionsAsync();
+    return granted || canAskAgain;
   },
   requestAccess: async () => (await (await recogniser()).requestPermissionsAsync()).granted,
   async listen({ onText, onEnd }) {
@@ -39,6 +43,7 @@ export const dictation: Dictation = {
     speech.start({
       lang: installed ?? languageTag,
       requiresOnDeviceRecognition: installed !== undefined,
+      continuous: SUPPORTS_CONTINUOUS,
       interimResults: true,
       addsPunctuation: true,
     });
