@@ -15,6 +15,13 @@ const STEP_MS = 8000;
 const SHORT_STEP_MS = 2000;
 const MTU_BYTES = 185;
 
+/** The state of one GATT connection within an `Attempt`. */
+interface ConnectionState {
+  isOver: boolean;
+  hasSentLine: boolean;
+  subscriptions: Cancel[];
+}
+
 export class BleLink extends AttemptLink {
   /** All links share `turns`, so that an attempt begins only when the one before has let go of its device. */
   constructor(
@@ -38,16 +45,17 @@ export class BleLink extends AttemptLink {
 
     const over = new Promise<void>((resolve) => attempt.whenOver(resolve));
     for (let tries = 1; !attempt.isOver; tries++) {
-      const current = { isOver: false, subscriptions: [] as Cancel[] };
+      const connection: ConnectionState = { isOver: false, hasSentLine: false, subscriptions: [] };
       try {
-        await Promise.race([this.establish(attempt, current), over]);
+        await Promise.race([this.establish(attempt, connection), over]);
         attempt.report({ status: 'connected' });
         await over;
       } catch (error) {
-        if (tries === TRIES || error instanceof UnsuitableDevice) throw error;
+        // After a line was sent, the failure must be reported so that its value is no longer treated as current.
+        if (tries === TRIES || connection.hasSentLine || error instanceof UnsuitableDevice) throw error;
       } finally {
-        current.isOver = true;
-        current.subscriptions.forEach((cancel) => cancel());
+        connection.isOver = true;
+        connection.subscriptions.forEach((cancel) => cancel());
         await this.bestEffort(this.radio.disconnect(this.deviceId));
       }
       if (!attempt.isOver) await sleep(this.clock, RETRY_MS);
@@ -63,14 +71,14 @@ export class BleLink extends AttemptLink {
     });
   }
 
-  private async establish(attempt: Attempt, current: { isOver: boolean; subscriptions: Cancel[] }) {
+  private async establish(attempt: Attempt, connection: ConnectionState) {
     const { radio, deviceId } = this;
-    const drop = () => !current.isOver && attempt.report({ status: 'dropped' });
+    const drop = () => !connection.isOver && attempt.report({ status: 'dropped' });
     // The event may belong to an earlier attempt, so the radio is asked whether it is true.
     const dropIfGone = () => radio.isConnected(deviceId).then((isConnected) => !isConnected && drop(), drop);
     const step = async <T>(work: Promise<T>) => {
       const result = await withDeadline(this.clock, STEP_MS, work, new Error('It stopped answering'));
-      if (current.isOver) throw new Error('The attempt was abandoned');
+      if (connection.isOver) throw new Error('The attempt was abandoned');
       return result;
     };
 
@@ -82,11 +90,14 @@ export class BleLink extends AttemptLink {
       read: (characteristic) => step(radio.read(characteristic)),
       readDescriptor: (characteristic, uuid) => step(radio.readDescriptor(characteristic, uuid)),
       listen: (characteristic, onValue, isVital = () => true) =>
-        current.subscriptions.push(radio.monitor(characteristic, onValue, () => isVital() && drop())),
-      sendLine: attempt.sendLine,
+        connection.subscriptions.push(radio.monitor(characteristic, onValue, () => isVital() && drop())),
+      sendLine(line) {
+        if (line !== null) connection.hasSentLine = true;
+        attempt.sendLine(line);
+      },
     };
     await step(startProfile(peripheral));
-    current.subscriptions.push(
+    connection.subscriptions.push(
       radio.onDisconnected(deviceId, dropIfGone),
       radio.onState((state) => state !== 'on' && drop()),
     );

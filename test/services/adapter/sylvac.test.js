@@ -1,4 +1,5 @@
 import { sylvacGauge } from '../../../dev/standIns/simulatedGauges';
+import { shortUuid } from '../../../src/services/adapter/radio';
 import { createHarness } from '../../support/Harness';
 
 const DEGREE_UNIT_CODE = 0x2763;
@@ -38,6 +39,26 @@ test('no sample is stored in max mode', async () => {
   harness.rig.pressed.emit();
   expect(recording.takeReading().refusal).toMatch(/max mode/);
   expect(await harness.getStoredSamples()).toEqual([]);
+});
+
+test('time in max mode is counted in missedMs', async () => {
+  const harness = await createSylvacHarness();
+  const recording = harness.startRecording();
+  harness.rig.set('maxMode', true);
+  await harness.clock.advanceTime(3000);
+  expect(recording.session.missedMs).toBeGreaterThanOrEqual(2900);
+});
+
+test('a battery read that never settles does not close the connection', async () => {
+  const harness = await createHarness();
+  const { radio } = harness.runtime;
+  const readCharacteristic = radio.read;
+  radio.read = (characteristic) =>
+    characteristic.uuid === shortUuid('2a19') ? new Promise(() => {}) : readCharacteristic(characteristic);
+  await harness.connectPeripheral('SY289');
+  const disconnectSpy = jest.spyOn(radio, 'disconnect');
+  await harness.clock.advanceTime(20_000);
+  expect(disconnectSpy).not.toHaveBeenCalled();
 });
 
 test('a gauge whose unit is not metre is rejected', async () => {

@@ -34,6 +34,6 @@ export async function startSylvac(peripheral: Peripheral, reading: Characteristi
   const presses = new LineFramer((text) => sendLine(packets.button(text)));
   if (button) peripheral.listen(button, (text) => presses.push(text));
   await follow(reading.uuid, (packet) => packets.reading(packet));
-  // A gauge that will not tell its battery can still measure.
-  await follow(BATTERY, (packet) => packets.battery(packet), false).catch(() => {});
+  // Not awaited: a battery read that fails or times out must not fail the connection.
+  follow(BATTERY, (packet) => packets.battery(packet), false).catch(() => {});
 }
