@@ -10,18 +10,17 @@ export interface MeasuringPoint {
   sessions: Session[];
 }
 
-const STAGE_ORDER: (Stage | null)[] = ['as-found', 'as-left', null];
-
 const oldestFirst = <T extends Session>(sessions: T[]) =>
   [...sessions].sort((left, right) => Date.parse(left.startedAt) - Date.parse(right.startedAt));
 
-/** A machine's points in the order in which they were first measured. */
-export function measuringPoints(sessions: Session[]): MeasuringPoint[] {
+/** Groups `sessions` by `point`, or by `name` where `point` is empty, in order of first measurement. */
+export function groupSessionsByPoint(sessions: Session[]): MeasuringPoint[] {
   const points = new Map<string, MeasuringPoint>();
   for (const session of oldestFirst(sessions)) {
     if (isCrankSession(session)) continue;
-    const key = fold(session.point);
-    const point = points.get(key) ?? { key, name: session.point || 'Unnamed point', sessions: [] };
+    const name = session.point || session.name;
+    const key = fold(name);
+    const point = points.get(key) ?? { key, name, sessions: [] };
     point.sessions.push(session);
     points.set(key, point);
   }
@@ -32,19 +31,25 @@ export function measuringPoints(sessions: Session[]): MeasuringPoint[] {
 export const preferReal = (sessions: Session[]) =>
   sessions.every(isDemo) ? sessions : sessions.filter((session) => !isDemo(session));
 
-/** The latest run of each stage of a point. */
-export const standingRuns = ({ sessions }: MeasuringPoint) =>
-  STAGE_ORDER.flatMap((stage) => preferReal(sessions).findLast((session) => session.stage === stage) ?? []);
+/** Returns the latest session of each stage. An as-left session older than the latest as-found one is omitted. */
+export function getLatestSessions(point: MeasuringPoint): Session[] {
+  const sessions = preferReal(point.sessions);
+  const findLatestIndex = (stage: Stage | null) => sessions.findLastIndex((session) => session.stage === stage);
+  const asFoundIndex = findLatestIndex('as-found');
+  const asLeftIndex = findLatestIndex('as-left');
+  const indexes = [asFoundIndex, asLeftIndex > asFoundIndex ? asLeftIndex : -1, findLatestIndex(null)];
+  return indexes.filter((index) => index >= 0).map((index) => sessions[index]);
+}
 
 /** Point by point, each from its oldest run; then the crankshaft sheets. */
 export const reportOrder = (sessions: Session[]) => [
-  ...measuringPoints(sessions).flatMap((point) => point.sessions),
+  ...groupSessionsByPoint(sessions).flatMap((point) => point.sessions),
   ...oldestFirst(sessions.filter(isCrankSession)),
 ];
 
 /** The point that followed this one last time or, on a first pass, this one counted on. */
 export function nextPointName(session: Session, machineSessions: Session[]) {
-  const points = measuringPoints(machineSessions).filter(({ key }) => key !== '');
+  const points = groupSessionsByPoint(machineSessions.filter(({ point }) => point !== ''));
   const at = points.findIndex(({ key }) => key === fold(session.point));
   if (at >= 0 && at + 1 < points.length) return points[at + 1].name;
   const name = session.point || 'Point';

@@ -24,5 +24,12 @@ export function setupReducer(form: SetupForm, action: SetupAction): SetupForm {
   }
   // Who measures, with what, and at which stage belong to today, not to the earlier session.
   const earlier = setupFormOf(action.session);
-  return { ...earlier, name: form.name || earlier.name, operator: form.operator, typed: form.typed, stage: form.stage };
+  return {
+    ...earlier,
+    name: form.name || earlier.name,
+    point: form.point || earlier.point,
+    operator: form.operator,
+    typed: form.typed,
+    stage: form.stage,
+  };
 }

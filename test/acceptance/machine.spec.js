@@ -58,7 +58,7 @@ test.describe('with two sessions whose machine IDs differ in case and whitespace
     await app.fillForm({
       options,
       switches: { 'Type the readings': true, 'Stepped angles': true },
-      fields: { 'Session name': options[0], 'Machine ID': machineId },
+      fields: { 'Session name': options[0], 'Machine ID': machineId, 'Measuring point': 'Seat 1' },
     });
     await app.tapControl('90°', 'radio');
     await app.tapControl('Start');

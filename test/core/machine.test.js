@@ -1,4 +1,10 @@
-import { commonDisplay, measuringPoints, nextPointName, previousSheet, standingRuns } from '../../src/core/machine';
+import {
+  commonDisplay,
+  groupSessionsByPoint,
+  nextPointName,
+  previousSheet,
+  getLatestSessions,
+} from '../../src/core/machine';
 import { createSession, createSheet } from '../support/fixtures';
 
 function createSessionOnDay(day, overrides) {
@@ -29,10 +35,23 @@ describe('nextPointName', () => {
   });
 });
 
-test('standingRuns prefers the latest real session to a later demo session', () => {
+test('getLatestSessions prefers the latest real session to a later demo session', () => {
   const sessions = [createSessionOnDay(3, { source: 'demo' }), createSessionOnDay(2), createSessionOnDay(1)];
-  const [point] = measuringPoints(sessions);
-  expect(standingRuns(point).map(({ id }) => id)).toEqual(['day-2']);
+  const [point] = groupSessionsByPoint(sessions);
+  expect(getLatestSessions(point).map(({ id }) => id)).toEqual(['day-2']);
+});
+
+test('getLatestSessions omits an as-left session that precedes the latest as-found session', () => {
+  const [point] = groupSessionsByPoint([
+    createSessionOnDay(1, { stage: 'as-left' }),
+    createSessionOnDay(2, { stage: 'as-found' }),
+  ]);
+  expect(getLatestSessions(point).map(({ id }) => id)).toEqual(['day-2']);
+});
+
+test('sessions without a point are grouped by name', () => {
+  const sessions = [createSessionOnDay(1, { name: 'Drive end' }), createSessionOnDay(2, { name: 'Fan end' })];
+  expect(groupSessionsByPoint(sessions).map(({ name }) => name)).toEqual(['Drive end', 'Fan end']);
 });
 
 test('commonDisplay preserves the finest resolution across units', () => {

@@ -4,7 +4,7 @@ import { verdictOf } from '../../core/analysis/verdict';
 import { angleText, lengthText, tirText } from '../../core/describe/figures';
 import { remarksOn } from '../../core/describe/findings';
 import { formatDay } from '../../core/dates';
-import { standingRuns, type MeasuringPoint } from '../../core/machine';
+import { getLatestSessions, type MeasuringPoint } from '../../core/machine';
 import { STAGE_LABELS, type Session } from '../../core/session';
 import { joinDetails } from '../../core/text';
 import type { Display } from '../../core/units';
@@ -15,7 +15,7 @@ const stageOf = ({ stage }: Session) => (stage ? STAGE_LABELS[stage] : 'Latest')
 
 export function PointSummary({ point, display }: { point: MeasuringPoint; display: Display }) {
   const navigation = useNavigator();
-  const runs = standingRuns(point);
+  const runs = getLatestSessions(point);
   const rows = runs.map((session) => {
     const verdict = verdictOf(session);
     const figures = [

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Shared } from '../../constants/Theme';
 import { runLabel } from '../../core/describe/facts';
-import { measuringPoints, reportOrder, standingRuns } from '../../core/machine';
+import { groupSessionsByPoint, reportOrder, getLatestSessions } from '../../core/machine';
 import type { Session } from '../../core/session';
 import { joinDetails } from '../../core/text';
 import { useNavigator } from '../../hooks/useNavigator';
@@ -17,8 +17,8 @@ import { SessionRow } from '../SessionRow';
 export function SessionPicker({ sessions }: { sessions: Session[] }) {
   const navigation = useNavigator();
   const [ticked, setTicked] = useState(() => {
-    const standing = measuringPoints(sessions).flatMap(standingRuns);
-    return Object.fromEntries((standing.length > 0 ? standing : [sessions[0]]).map(({ id }) => [id, true]));
+    const latestSessions = groupSessionsByPoint(sessions).flatMap(getLatestSessions);
+    return Object.fromEntries((latestSessions.length > 0 ? latestSessions : [sessions[0]]).map(({ id }) => [id, true]));
   });
   const sessionIds = reportOrder(sessions).flatMap(({ id }) => (ticked[id] ? [id] : []));
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { commonDisplay, measuringPoints } from '../../core/machine';
+import { commonDisplay, groupSessionsByPoint } from '../../core/machine';
 import type { Session } from '../../core/session';
 import { countOf } from '../../core/text';
 import { Card } from '../Card';
@@ -16,7 +16,7 @@ const TABS = ['Points', 'Sessions'] as const;
 
 /** `sessions` are one machine's, newest first. */
 export function MachineHistory({ sessions }: { sessions: Session[] }) {
-  const points = measuringPoints(sessions);
+  const points = groupSessionsByPoint(sessions);
   const [tab, setTab] = useState<(typeof TABS)[number]>('Points');
   const [unit, setUnit] = useState(sessions[0].unit);
   const [pointKey, setPointKey] = useState<string | null>(null);

@@ -76,12 +76,18 @@ export function runoutFigures({ offset, form }: Runout, display: Display): Figur
   return figures;
 }
 
+function formatRatio(ratio: number | null) {
+  if (ratio === null) return NO_FIGURE;
+  const text = ratio.toFixed(2);
+  return text === '-0.00' ? '0.00' : text;
+}
+
 export const capabilityFigures = ({ low, high, s, pp, ppk }: Capability, { unit, decimals }: Display): Figure[] => [
   { id: 'out', label: 'Out of limits', text: String(low + high) },
   { id: 'low', label: 'Low', text: String(low) },
   { id: 'high', label: 'High', text: String(high) },
   // A spread is often finer than the gauge's last digit.
   { id: 's', label: 's', text: lengthText(s, { unit, decimals: decimals + 1 }), unit },
-  { id: 'pp', label: 'Pp', text: pp?.toFixed(2) ?? NO_FIGURE },
-  { id: 'ppk', label: 'Ppk', text: ppk?.toFixed(2) ?? NO_FIGURE },
+  { id: 'pp', label: 'Pp', text: formatRatio(pp) },
+  { id: 'ppk', label: 'Ppk', text: formatRatio(ppk) },
 ];
