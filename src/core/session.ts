@@ -93,8 +93,10 @@ export interface Session extends SessionSetup, Summary, Origin {
   endedAt: string | null;
   endReason: EndReason | null;
   durationMs: number;
-  /** How far the shaft went by every line received, sampled or not. */
-  turnedDeg: number;
+  /** The largest rotation between consecutive samples of a continuous recording. */
+  maxStepDeg: number;
+  /** The time for which a continuous recording had no value to sample. */
+  missedMs: number;
   datum: Datum;
   /** The unit that the user confirmed for a gauge that sends none. */
   gaugeUnit: Unit | null;
@@ -120,7 +122,8 @@ export function newSession(id: string, setup: SessionSetup, origin: Origin, star
     endedAt: null,
     endReason: null,
     durationMs: 0,
-    turnedDeg: 0,
+    maxStepDeg: 0,
+    missedMs: 0,
     datum: NO_DATUM,
     gaugeUnit: null,
     channel: null,

@@ -1,14 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { useRuntime } from '../context/RuntimeContext';
-import type { Runtime } from '../services/runtime';
 import type { Job } from '../services/workflows/Job';
 
-/** A job that follows the gauge, and keeps the phone awake, while its screen is in front. */
-export function useJob<T extends Job>(create: (runtime: Runtime) => T) {
-  const runtime = useRuntime();
-  const [job] = useState(() => create(runtime));
+/** Attaches `job` to the gauge and prevents display sleep while the screen is focused. */
+export function useJob(job: Job) {
+  const { keepAwake } = useRuntime();
   useFocusEffect(useCallback(() => job.attach(), [job]));
-  useFocusEffect(runtime.keepAwake);
-  return job;
+  useFocusEffect(keepAwake);
 }

@@ -3,7 +3,7 @@ import { useDialogs, type Question } from '../context/DialogsContext';
 import type { Job } from '../services/workflows/Job';
 import type { Recording } from '../services/workflows/Recording';
 import { useLeaveGuard } from './useLeaveGuard';
-import { useNavigator } from './useNavigator';
+import { removePreviousRoute, useNavigator } from './useNavigator';
 import { useWatchData } from './useWatch';
 
 export const DISCARD_EMPTY: Question = {
@@ -34,7 +34,7 @@ export const discardEmpty = (job: Job) => job.discard().catch(() => {});
 /** Every way out of Record. Returns what the Stop button does. */
 export function useRecordingExit(recording: Recording) {
   const navigation = useNavigator();
-  const { confirm, withdraw } = useDialogs();
+  const { confirm, withdraw, notify } = useDialogs();
   const { isStarted, isComplete, isSaved } = useWatchData(recording.changed, () => ({
     isStarted: recording.recorder.state !== 'ready',
     isComplete: recording.recorder.state === 'complete',
@@ -43,11 +43,13 @@ export function useRecordingExit(recording: Recording) {
 
   const liftGuard = useLeaveGuard(isStarted, async () => {
     if (isComplete) return confirm(LEAVE_UNSAVED);
-    if (!recording.hasReadings || (await confirm(STOP_FIRST))) await stop();
+    if (!recording.hasReadings || (await confirm(STOP_FIRST))) await stopRecording();
     return false;
   });
 
-  async function stop() {
+  async function stopRecording() {
+    if (recording.intake.waitingPresses > 0)
+      return notify('Answer the question at the top first, so that no reading is lost.');
     if (recording.hasReadings || (await confirm(DISCARD_EMPTY))) recording.stop();
   }
 
@@ -55,6 +57,7 @@ export function useRecordingExit(recording: Recording) {
     if (!isSaved) return;
     withdraw();
     liftGuard();
+    removePreviousRoute(navigation);
     navigation.replace('SessionReview', { sessionId: recording.session.id });
   }, [isSaved, recording, navigation, liftGuard, withdraw]);
 
@@ -69,5 +72,5 @@ export function useRecordingExit(recording: Recording) {
     })();
   }, [isComplete, recording, navigation, liftGuard, confirm]);
 
-  return stop;
+  return stopRecording;
 }

@@ -3,7 +3,7 @@ import { newSession, TYPED_ORIGIN, type Session, type SessionSetup } from '../co
 import { originOf } from '../services/adapter/link';
 import { useNavigator } from './useNavigator';
 
-/** Opens the screen that takes the readings, in place of this one. */
+/** Opens Crankshaft or Record. Record is pushed, so that going back before Start returns to the caller with its state. */
 export function useStartSession() {
   const { gauge, sessions, newId, clock } = useRuntime();
   const navigation = useNavigator();
@@ -18,6 +18,6 @@ export function useStartSession() {
     }
     // A mark is an angle of one sensor. A zero never carries over, since the gauge is set anew.
     const datum = like?.deviceId === origin.deviceId ? { ...like.datum, zeroMm: null } : undefined;
-    navigation.replace('Record', { setup, origin, datum });
+    navigation.push('Record', { setup, origin, datum });
   };
 }

@@ -1,9 +1,9 @@
-import { CommonActions } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import type { ScreenProps } from '../../types';
 import { ReportViewer } from '../components/ReportViewer';
 import { useDialogs } from '../context/DialogsContext';
 import { useRuntime } from '../context/RuntimeContext';
+import { removePreviousRoute } from '../hooks/useNavigator';
 import { useTask } from '../hooks/useTask';
 import { findPdf, saveReport } from '../services/workflows/reports';
 
@@ -18,11 +18,7 @@ export function ReportPreviewScreen({ navigation, route }: ScreenProps<'ReportPr
     await saveReport(runtime, report);
     setSaved(true);
     notify('The report is saved with its session.');
-    // The builder's work is done, so the way back leads past it.
-    navigation.dispatch((state) => {
-      const routes = state.routes.filter(({ name }) => name !== 'ReportBuilder');
-      return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
-    });
+    if (navigation.isFocused()) removePreviousRoute(navigation);
   }
 
   return (

@@ -11,6 +11,7 @@ import { migrate } from './storage/migrations';
 import { ReportStore } from './storage/ReportStore';
 import { SessionStore } from './storage/SessionStore';
 import { SettingsStore } from './storage/SettingsStore';
+import type { SheetJob } from './workflows/SheetJob';
 
 /** The phone's services, with the parts of the app that last as long as it runs. */
 export interface Runtime extends Services {
@@ -21,6 +22,8 @@ export interface Runtime extends Services {
   settings: SettingsStore;
   gauge: Gauge;
   scan: DeviceScan;
+  /** The latest job of each opened crankshaft sheet, by session id. */
+  sheetJobs: Map<string, SheetJob>;
 }
 
 export async function createRuntime(services: Services): Promise<Runtime> {
@@ -49,5 +52,6 @@ export async function createRuntime(services: Services): Promise<Runtime> {
     settings,
     gauge: new Gauge(clock, linkTo),
     scan: new DeviceScan(radio, clock),
+    sheetJobs: new Map(),
   };
 }

@@ -87,6 +87,23 @@ test('back navigation stops and saves the recording after a confirmation', async
   await expect(app.getStatistic('count')).toHaveText('2');
 });
 
+test('back navigation before Start returns to the filled Session Setup', async ({ app }) => {
+  await app.submitSessionSetup({ fields: { 'Machine ID': 'PUMP-07' } }, 'Run Demo');
+  await app.expectHeading('Record');
+  await app.goBack();
+  await expect(app.getControl('Machine ID', 'textbox')).toHaveValue('PUMP-07');
+});
+
+test('a continuous recording of a press-only source can switch to single mode', async ({ app, adapter }) => {
+  await app.connectWifi(adapter.port);
+  await app.startRecording();
+  adapter.sendPresses([[0.01, 0]]);
+  await app.tapControl('Use Single Mode');
+  await expect(app.getControl('Undo')).toBeVisible();
+  adapter.sendPresses([[0.02, 0]]);
+  await expect(app.getStatistic('min')).toHaveText('0.020');
+});
+
 test('Undo removes the last reading', async ({ app }) => {
   await app.startTypedRecording();
   await app.typeReadings([0.01, 9]);

@@ -2,7 +2,7 @@ import { Database } from 'node-sqlite3-wasm';
 
 /** Real SQLite behind the async API of expo-sqlite, with fault injection. */
 export class TestSqlite {
-  /** Returns 'before' or 'after' to reject a call before or after it executes, or null for no fault. */
+  /** Receives the SQL. Returns 'before' or 'after' to reject the call before or after it executes, or null. */
   getFault = () => null;
 
   constructor(database = new Database()) {
@@ -11,9 +11,9 @@ export class TestSqlite {
     database.exec('PRAGMA foreign_keys = OFF');
   }
 
-  execAsync = (sql) => this.executeCall(() => this.database.exec(sql));
-  runAsync = (sql, params) => this.executeCall(() => this.database.run(sql, params));
-  getAllAsync = (sql, params) => this.executeCall(() => this.database.all(sql, params));
+  execAsync = (sql) => this.executeCall(sql, () => this.database.exec(sql));
+  runAsync = (sql, params) => this.executeCall(sql, () => this.database.run(sql, params));
+  getAllAsync = (sql, params) => this.executeCall(sql, () => this.database.all(sql, params));
 
   /** Disables this connection, rolls back its open transaction, and returns a new connection. */
   simulateCrash() {
@@ -22,9 +22,9 @@ export class TestSqlite {
     return new TestSqlite(this.database);
   }
 
-  async executeCall(operation) {
+  async executeCall(sql, operation) {
     await Promise.resolve();
-    const fault = this.getFault();
+    const fault = this.getFault(sql);
     const result = fault === 'before' ? null : operation();
     if (fault) throw new Error('database or disk is full');
     return result;

@@ -16,7 +16,7 @@ const SWEEP = { duration: 120, easing: Easing.linear };
 
 /** The face is drawn once; a reading only turns the needles, on the UI thread. */
 export const Dial = memo(function Dial({ job, scale, side }: Props) {
-  const angle = useSharedValue(needleDeg(job.live?.value ?? 0, scale));
+  const angle = useSharedValue(needleDeg(job.livePoint?.value ?? 0, scale));
   const { side: counterSide, ...counterPlace } = counterBox(side);
   const [face, needle, counterNeedle] = useMemo(
     () => [dialFace(scale, side), dialNeedle(side), dialNeedle(counterSide)],
@@ -26,7 +26,7 @@ export const Dial = memo(function Dial({ job, scale, side }: Props) {
   useEffect(() => {
     let shown: number | undefined;
     return job.changed.on(() => {
-      const value = job.live?.value;
+      const value = job.livePoint?.value;
       if (value !== undefined && value !== shown) angle.set(withTiming(needleDeg(value, scale), SWEEP));
       shown = value;
     });

@@ -1,23 +1,16 @@
-import { useDialogs } from '../../context/DialogsContext';
 import { OUTCOME_LABELS } from '../../core/analysis/verdict';
 import { crankResults } from '../../core/crankshaft/deflection';
 import { RESULT_KEYS, RESULT_LABELS, resultText } from '../../core/crankshaft/sheetText';
-import type { CrankSession } from '../../core/session';
+import type { SheetJob } from '../../services/workflows/SheetJob';
 import { Card } from '../Card';
 import { FigureRow } from '../FigureRow';
 import { Notice } from '../Notice';
-import { PillButton } from '../PillButton';
 import { VerdictBadge } from '../VerdictBadge';
-
-interface Props {
-  session: CrankSession;
-  crank: number;
-  onRetake(): void;
-}
+import { RetakeButton } from './RetakeButton';
 
 /** A finished crank's results, shown while the gauge is still in it. */
-export function CrankOutcome({ session, crank, onRetake }: Props) {
-  const { confirm } = useDialogs();
+export function CrankOutcome({ job, crank }: { job: SheetJob; crank: number }) {
+  const { session } = job;
   const result = crankResults(session.sheet)[crank - 1];
   const outcome = result.deflection?.isWithin ? 'pass' : 'fail';
   const figures = RESULT_KEYS.map((key) => ({
@@ -26,11 +19,6 @@ export function CrankOutcome({ session, crank, onRetake }: Props) {
     text: resultText(result, key, session.sheet, session).text,
   }));
 
-  async function retake() {
-    const question = { title: `Take crank ${crank} again?`, message: 'Its five readings will be cleared.' };
-    if (await confirm({ ...question, yes: 'Clear', isDestructive: true })) onRetake();
-  }
-
   return (
     <Card
       title={`Crank ${crank} (${session.unit})`}
@@ -38,7 +26,7 @@ export function CrankOutcome({ session, crank, onRetake }: Props) {
     >
       <FigureRow figures={figures} />
       {result.deflection?.isDoubtful && <Notice text="A check is over its allowance. The gauge may have slipped." />}
-      <PillButton mode="outlined" icon="restart" label="Take Again" onPress={retake} />
+      <RetakeButton job={job} crank={crank} label="Take Again" />
     </Card>
   );
 }

@@ -7,6 +7,7 @@ import { Card } from '../Card';
 import { DrawingView } from '../DrawingView';
 import { LiveValue } from '../LiveValue';
 import { TypedEntry } from '../TypedEntry';
+import { RetakeButton } from './RetakeButton';
 
 const DIAGRAM_SIDE = 140;
 
@@ -37,12 +38,15 @@ export function NextPosition({ job, next }: { job: SheetJob; next: Cell | null }
           {job.usesGauge && <LiveValue job={job} setup={session} />}
         </View>
       </View>
-      {next && (
+      {job.takesSingles && (
         <TypedEntry
           unit={session.unit}
           autoFocus={session.source === 'typed'}
           onReading={(mm) => job.typeReading(mm)}
         />
+      )}
+      {next && next.position !== 'X' && (
+        <RetakeButton job={job} crank={next.crank} label={`Restart Crank ${next.crank}`} />
       )}
     </Card>
   );

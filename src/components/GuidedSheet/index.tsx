@@ -1,6 +1,6 @@
 import { useDialogs } from '../../context/DialogsContext';
 import { POSITIONS } from '../../core/crankshaft/sheet';
-import { isDemo, type CrankSession } from '../../core/session';
+import { isDemo } from '../../core/session';
 import { useGauge } from '../../hooks/useGauge';
 import { useJob } from '../../hooks/useJob';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -9,7 +9,7 @@ import { DISCARD_EMPTY, discardEmpty, LEAVE_UNSAVED } from '../../hooks/useRecor
 import { useWatch, useWatchData } from '../../hooks/useWatch';
 import { DEMO_DEVICE } from '../../services/adapter/link';
 import { jobWarnings } from '../../services/workflows/notices';
-import { SheetJob } from '../../services/workflows/SheetJob';
+import type { SheetJob } from '../../services/workflows/SheetJob';
 import { Card } from '../Card';
 import { DemoBanner } from '../DemoBanner';
 import { JobNotices } from '../JobNotices';
@@ -32,16 +32,17 @@ function MissingGauge({ job }: { job: SheetJob }) {
   return <Notice text="The gauge is not connected. The sheet goes on where it stopped." actions={[action]} />;
 }
 
-export function GuidedSheet({ saved }: { saved: CrankSession }) {
+export function GuidedSheet({ job }: { job: SheetJob }) {
   const navigation = useNavigator();
   const { confirm } = useDialogs();
-  const job = useJob((runtime) => new SheetJob(runtime, saved));
+  useJob(job);
   const session = useWatch(job.changed, () => job.session);
-  const { crank, next, isFailing, usesGauge } = useWatchData(job.changed, () => ({
+  const { crank, next, isFailing, usesGauge, hasDeviceMismatch } = useWatchData(job.changed, () => ({
     crank: job.crank,
     next: job.next,
     isFailing: job.saver.failure !== null,
     usesGauge: job.usesGauge,
+    hasDeviceMismatch: job.hasDeviceMismatch,
   }));
   const taken = session.sheet.readings[crank - 1].length;
 
@@ -53,7 +54,7 @@ export function GuidedSheet({ saved }: { saved: CrankSession }) {
 
   const footer = (
     <>
-      <RoundButton label="Undo" icon="undo" disabled={taken === 0} onPress={() => job.undo()} />
+      <RoundButton label="Undo" icon="undo" disabled={!job.canUndo} onPress={() => job.undoReading()} />
       {usesGauge && <TakeReadingButton job={job} />}
       <RoundButton
         label={next ? 'Review' : 'Finish'}
@@ -70,10 +71,11 @@ export function GuidedSheet({ saved }: { saved: CrankSession }) {
       <Page spacing="tight" footer={footer}>
         {next && <MissingGauge job={job} />}
         <JobNotices job={job} warningsOf={jobWarnings} />
-        <NextPosition job={job} next={next} />
-        {taken === POSITIONS.length && (
-          <CrankOutcome session={session} crank={crank} onRetake={() => job.retake(crank)} />
+        {hasDeviceMismatch && (
+          <Notice text="This crank was begun with another gauge. Restart it, or connect that gauge." />
         )}
+        <NextPosition job={job} next={next} />
+        {taken === POSITIONS.length && <CrankOutcome job={job} crank={crank} />}
         <Card title={`Readings (${session.unit})`} hint="Tap a crank to work on it.">
           <SheetTable
             session={session}

@@ -1,3 +1,4 @@
+import { useDialogs } from '../../context/DialogsContext';
 import { useRuntime } from '../../context/RuntimeContext';
 import { countOf } from '../../core/text';
 import { useWatchData } from '../../hooks/useWatch';
@@ -16,6 +17,7 @@ const channelName = (channel: string | null) => (channel === null ? 'No channel'
 /** Warnings, and the questions that must be answered before a gauge's readings can be used. */
 export function JobNotices<T extends Job>({ job, warningsOf }: Props<T>) {
   const { gauge, clock } = useRuntime();
+  const { confirm } = useDialogs();
   const { warnings, hasReadings, ...intake } = useWatchData(job.changed, () => {
     const { needsUnit, needsChannel, channels, channel, waitingPresses } = job.intake;
     const state = { needsUnit, needsChannel, channels, channel, waitingPresses, hasReadings: job.hasReadings };
@@ -23,8 +25,20 @@ export function JobNotices<T extends Job>({ job, warningsOf }: Props<T>) {
   });
   const held =
     intake.waitingPresses > 0 ? ` Holding ${countOf(intake.waitingPresses, 'reading')} until you answer.` : '';
-  const pick = (channel: string | null) => ({ label: channelName(channel), onPress: () => job.chooseChannel(channel) });
+  const createChannelAction = (channel: string | null) => ({
+    label: channelName(channel),
+    onPress: () => selectChannel(channel),
+  });
   const others = intake.channels.filter((channel) => channel !== intake.channel);
+
+  async function selectChannel(channel: string | null) {
+    if (hasReadings && channel !== intake.channel) {
+      const message = `The ${countOf(job.session.sampleCount, 'reading')} taken on ${channelName(intake.channel)} will be cleared.`;
+      if (!(await confirm({ title: `Switch to ${channelName(channel)}?`, message, yes: 'Clear', isDestructive: true })))
+        return;
+    }
+    job.chooseChannel(channel);
+  }
 
   return (
     <>
@@ -34,14 +48,14 @@ export function JobNotices<T extends Job>({ job, warningsOf }: Props<T>) {
       {intake.needsChannel && (
         <Notice
           text={`Several gauges are sending. Which is this session’s?${held}`}
-          actions={intake.channels.map(pick)}
+          actions={intake.channels.map(createChannelAction)}
         />
       )}
       {!intake.needsChannel && others.length > 0 && (
         <Notice
           tone="info"
           text={`${channelName(intake.channel)} is in use. The others are ignored.`}
-          actions={hasReadings ? [] : others.map(pick)}
+          actions={hasReadings ? [] : others.map(createChannelAction)}
         />
       )}
       {!intake.needsChannel && intake.needsUnit && (

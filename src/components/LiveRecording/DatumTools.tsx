@@ -9,10 +9,10 @@ import { ToolButton } from '../ToolButton';
 export function DatumTools({ recording }: { recording: Recording }) {
   const { intake, setup } = recording;
   const state = useWatchData(recording.changed, () => {
-    const { live, hasReadings } = recording;
+    const { livePoint, hasReadings } = recording;
     return hasReadings
       ? null
-      : { datum: intake.datum, hasValue: live !== null, hasAngle: typeof live?.angleDeg === 'number' };
+      : { datum: intake.datum, hasValue: livePoint !== null, hasAngle: typeof livePoint?.angleDeg === 'number' };
   });
   if (!state) return null;
 
@@ -26,14 +26,14 @@ export function DatumTools({ recording }: { recording: Recording }) {
           <ToolButton
             label="Zero"
             disabled={!hasValue}
-            onPress={() => recording.setDatum({ zeroMm: intake.latestRaw?.value ?? null })}
+            onPress={() => recording.setDatum({ zeroMm: recording.rawPoint?.value ?? null })}
           />
         )}
         {hasGauge && setup.steps === null && (
           <ToolButton
             label="Set 0° here"
             disabled={!hasAngle}
-            onPress={() => recording.setDatum({ markDeg: intake.latestRaw?.angleDeg ?? null })}
+            onPress={() => recording.setDatum({ markDeg: recording.rawPoint?.angleDeg ?? null })}
           />
         )}
         <ToolButton

@@ -16,7 +16,7 @@ const RING_SIDE = 82;
 
 function Angle({ recording }: { recording: Recording }) {
   const { changed, recorder } = recording;
-  const angleDeg = useWatch(changed, () => recorder.nextStepDeg ?? recording.live?.angleDeg ?? null);
+  const angleDeg = useWatch(changed, () => recorder.nextStepDeg ?? recording.livePoint?.angleDeg ?? null);
   const bins = useWatch(changed, () => recorder.series.degrees);
   const measured = useWatch(changed, () => bins.size);
   const degrees = useMemo(() => (measured > 0 ? bins.list() : []), [bins, measured]);

@@ -13,6 +13,7 @@ import { DatumTools } from './DatumTools';
 import { Preparation } from './Preparation';
 import { Readout } from './Readout';
 import { SingleEntry } from './SingleEntry';
+import { SingleModeOffer } from './SingleModeOffer';
 
 function LiveFigures({ recording }: { recording: Recording }) {
   useWatch(recording.changed, () => recording.recorder.series.length);
@@ -21,7 +22,8 @@ function LiveFigures({ recording }: { recording: Recording }) {
 
 /** Each part watches what it shows, so a sample redraws only the readout, the figures and the plot. */
 export function LiveRecording({ recording, onStop }: { recording: Recording; onStop(): void }) {
-  const { changed, recorder, setup } = recording;
+  const { changed, recorder } = recording;
+  const setup = useWatch(changed, () => recording.setup);
   const series = useWatch(changed, () => recorder.series);
   const isReady = useWatch(changed, () => recorder.state === 'ready');
 
@@ -30,6 +32,7 @@ export function LiveRecording({ recording, onStop }: { recording: Recording; onS
       <DemoBanner origin={setup} />
       <Page spacing="tight" footer={<Controls recording={recording} onStop={onStop} />}>
         <JobNotices job={recording} warningsOf={recordingWarnings} />
+        <SingleModeOffer recording={recording} />
         {isReady && <Preparation recording={recording} />}
         <Card style={styles.card}>
           <Readout recording={recording} />

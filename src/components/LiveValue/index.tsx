@@ -11,7 +11,7 @@ const UNIT_WIDTH = 24;
 
 export function LiveValue({ job, setup }: { job: Job; setup: SessionSetup }) {
   const [size, onLayout] = useSize();
-  const text = useWatch(job.changed, () => readingText(job.live?.value ?? null, setup));
+  const text = useWatch(job.changed, () => readingText(job.livePoint?.value ?? null, setup));
   // Room for a minus is always kept, so that the digits do not change size as the value crosses zero.
   const length = Math.max(text.replace('-', '').length, setup.decimals + 2) + 1;
   return (

@@ -1,7 +1,9 @@
-import { TURN_DEG } from '../angles';
+import { steppedAngle, TURN_DEG } from '../angles';
 import { crankResults } from '../crankshaft/deflection';
 import type { CrankSheet } from '../crankshaft/sheet';
+import { formatSeconds } from '../dates';
 import type { EndReason, Session } from '../session';
+import { WIDEST_GAP_DEG } from './coverage';
 import { classifySize } from './sizeLimits';
 
 export type Outcome = 'pass' | 'fail' | 'unfinished';
@@ -37,13 +39,21 @@ export function sheetVerdict(sheet: CrankSheet): Verdict {
   return { outcome, label: OUTCOME_LABELS[outcome], caveats };
 }
 
-function caveatsOf({ includedCount, coveredDeg, turnedDeg, endReason, sizeLimits, sampleCount }: Session) {
+/** `coveredDeg` omits gaps over `WIDEST_GAP_DEG`, so with larger steps the arc is derived from the sample count. */
+function getMeasuredArcDeg({ coveredDeg, steps, includedCount }: Session) {
+  if (steps === null || TURN_DEG / steps <= WIDEST_GAP_DEG) return coveredDeg;
+  return steppedAngle(Math.min(includedCount, steps) - 1, steps);
+}
+
+function listCaveats(session: Session) {
+  const { includedCount, coveredDeg, maxStepDeg, missedMs, endReason, sizeLimits } = session;
   const caveats = [];
   const isPartial = !sizeLimits && coveredDeg !== null && coveredDeg < TURN_DEG;
   if (includedCount === 1) caveats.push('One reading only');
-  else if (isPartial) caveats.push(`Part of a turn: ${coveredDeg}° covered`);
-  if (isPartial && turnedDeg >= TURN_DEG && includedCount === sampleCount) {
-    caveats.push('The shaft turned too fast for the sampling rate');
+  else if (isPartial) caveats.push(`Part of a turn: ${getMeasuredArcDeg(session)}° covered`);
+  if (isPartial && maxStepDeg > WIDEST_GAP_DEG) caveats.push('The shaft turned too fast for the sampling rate');
+  if (missedMs > 0 && coveredDeg !== TURN_DEG && endReason !== 'dropout') {
+    caveats.push(`The gauge gave no readings for ${formatSeconds(missedMs)}`);
   }
   const cutOff = endReason && CUT_OFF[endReason];
   return cutOff ? [...caveats, cutOff] : caveats;
@@ -55,5 +65,5 @@ export function verdictOf(session: Session): Verdict | null {
   if (min === null || max === null || tir === null) return null;
   const passes = sizeLimits ? [min, max].every((mm) => classifySize(mm, sizeLimits) === 'good') : tir <= thresholdMm;
   const outcome = passes ? 'pass' : 'fail';
-  return { outcome, label: OUTCOME_LABELS[outcome], caveats: caveatsOf(session) };
+  return { outcome, label: OUTCOME_LABELS[outcome], caveats: listCaveats(session) };
 }

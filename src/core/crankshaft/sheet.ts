@@ -20,6 +20,8 @@ export interface CrankReading {
   /** Millimetres, as the gauge gave it. */
   value: number;
   trigger: Trigger;
+  /** Undefined for a typed reading. */
+  deviceId?: string;
 }
 
 export interface CrankSheet {

@@ -18,7 +18,8 @@ export class Intake {
   gaugeUnit: Unit | null = null;
   channel: string | null = null;
   private readonly latestByChannel = new Map<string | null, Reading>();
-  private isChannelSettled = false;
+  private readonly lastPressByChannel = new Map<string | null, Reading>();
+  private isChannelSelected = false;
   /** Presses that came before the user could say which unit or channel. */
   private waiting: Reading[] = [];
 
@@ -27,7 +28,7 @@ export class Intake {
   }
 
   get needsChannel() {
-    return !this.isChannelSettled && this.latestByChannel.size > 1;
+    return !this.isChannelSelected && this.latestByChannel.size > 1;
   }
 
   get needsUnit() {
@@ -39,30 +40,32 @@ export class Intake {
     return this.waiting.length;
   }
 
-  /** The last reading as the gauge gave it, however old. */
-  get latestRaw(): Point | null {
-    const point = this.latest && this.rawPoint(this.latest);
-    return point && !('refusal' in point) ? point : null;
+  /** The last press on the selected channel since this intake was created. */
+  get lastPress(): Reading | undefined {
+    return this.lastPressByChannel.get(this.channel);
   }
 
   forgetSource() {
     this.gaugeUnit = null;
     this.channel = null;
-    this.isChannelSettled = false;
+    this.isChannelSelected = false;
     this.latestByChannel.clear();
+    this.lastPressByChannel.clear();
     this.waiting = [];
   }
 
-  /** From here on, other channels are ignored. */
-  settleChannel(channel = this.channel) {
+  /** Readings from other channels are then ignored. A change of channel resets `zeroMm`, which is specific to a gauge. */
+  selectChannel(channel: string | null) {
+    if (channel !== this.channel) this.datum = { ...this.datum, zeroMm: null };
     this.channel = channel;
-    this.isChannelSettled = true;
+    this.isChannelSelected = true;
   }
 
   /** `keepsPresses` says whether a press would be stored now, and so is worth holding for the user's answer. */
   accept({ reading, isPress }: Arrival, keepsPresses: boolean): Point | null {
-    if (this.latestByChannel.size === 0 && !this.isChannelSettled) this.channel = reading.channel;
+    if (this.latestByChannel.size === 0 && !this.isChannelSelected) this.channel = reading.channel;
     this.latestByChannel.set(reading.channel, reading);
+    if (isPress) this.lastPressByChannel.set(reading.channel, reading);
     if (isPress && (this.needsChannel || this.needsUnit)) {
       if (keepsPresses && this.waiting.length < MOST_WAITING_PRESSES) this.waiting.push(reading);
       return null;
@@ -80,7 +83,7 @@ export class Intake {
   }
 
   pointOf(reading: Reading | Refusal): Point | Refusal {
-    const raw = 'refusal' in reading ? reading : this.rawPoint(reading);
+    const raw = 'refusal' in reading ? reading : this.toRawPoint(reading);
     return 'refusal' in raw ? raw : this.fromDatum(raw);
   }
 
@@ -96,7 +99,8 @@ export class Intake {
     return this.latestByChannel.get(this.channel);
   }
 
-  private rawPoint(reading: Reading): Point | Refusal {
+  /** Converts `reading` to millimetres without applying the datum. */
+  toRawPoint(reading: Reading): Point | Refusal {
     if (this.needsChannel) return { refusal: 'Choose a channel first.' };
     if (reading.channel !== this.channel) return { refusal: 'The last reading came from another channel.' };
     const unit = reading.unit ?? this.gaugeUnit;

@@ -24,17 +24,23 @@ export class Recorder {
   readonly turn = new TurnCounter();
   series = new Series();
   endReason: EndReason | null = null;
+  /** The largest rotation between consecutive samples, summed over the lines received while recording. */
+  maxStepDeg = 0;
+  private lastSampleTurnDeg = 0;
+  private emptyTickCount = 0;
   private started = false;
   private nextTick = 0;
   private readonly stopwatch: Stopwatch;
+  private readonly dropoutStopwatch: Stopwatch;
   private readonly ticker: Alarm;
 
   constructor(
     clock: Clock,
-    private readonly plan: Plan,
+    private plan: Plan,
     private readonly current: () => Point | Refusal,
   ) {
     this.stopwatch = new Stopwatch(clock);
+    this.dropoutStopwatch = new Stopwatch(clock);
     this.ticker = new Alarm(clock);
   }
 
@@ -46,6 +52,12 @@ export class Recorder {
 
   get elapsedMs() {
     return Math.round(this.stopwatch.elapsedMs);
+  }
+
+  /** The time for which a continuous recording had no value to sample, excluding user and background pauses. */
+  get missedMs() {
+    if (this.plan.mode !== 'continuous') return 0;
+    return Math.round(this.dropoutStopwatch.elapsedMs + (this.emptyTickCount * 1000) / this.plan.rateHz);
   }
 
   get takesSingles() {
@@ -86,12 +98,26 @@ export class Recorder {
     if (isPress && 'refusal' in this.current()) return;
     this.turn.advanceTo(point.angleDeg);
     if (!this.plan.autoStopTurn || !this.turn.isComplete) return;
-    this.store(point, 'timer');
+    this.addSample(point, 'timer');
     this.finish('turn');
   }
 
   takeSingle(point: Point, trigger: Trigger) {
-    if (this.takesSingles) this.store(point, trigger);
+    if (this.takesSingles) this.addSample(point, trigger);
+  }
+
+  /** Also stores while paused, because the press happened while recording. */
+  addBufferedPress(point: Point) {
+    if (this.state !== 'complete') this.addSample(point, 'device');
+  }
+
+  clearSamples() {
+    this.series = new Series();
+  }
+
+  switchToSingleMode() {
+    this.plan = { ...this.plan, mode: 'single', autoStopTurn: false };
+    this.ticker.clear();
   }
 
   undo() {
@@ -101,6 +127,9 @@ export class Recorder {
   private transition(change: () => unknown) {
     const before = this.state;
     change();
+    const isPausedOnlyByDropout = this.state === 'paused' && this.holds.size === 1 && this.holds.has('dropout');
+    if (isPausedOnlyByDropout) this.dropoutStopwatch.run();
+    else this.dropoutStopwatch.halt();
     if (this.state === before) return;
     if (this.state === 'recording') {
       const point = this.current();
@@ -121,11 +150,14 @@ export class Recorder {
       this.nextTick = Math.max(this.nextTick, Math.floor(this.stopwatch.elapsedMs / periodMs)) + 1;
       this.awaitTick();
       const point = this.current();
-      if (!('refusal' in point)) this.store(point, 'timer');
+      if ('refusal' in point) this.emptyTickCount++;
+      else this.addSample(point, 'timer');
     });
   }
 
-  private store({ value, angleDeg }: Point, trigger: Trigger) {
+  private addSample({ value, angleDeg }: Point, trigger: Trigger) {
+    this.maxStepDeg = Math.max(this.maxStepDeg, Math.abs(this.turn.sumDeg - this.lastSampleTurnDeg));
+    this.lastSampleTurnDeg = this.turn.sumDeg;
     const index = this.series.length;
     this.series.add({ index, tMs: this.elapsedMs, value, angleDeg: this.nextStepDeg ?? angleDeg, trigger });
     this.sampled.emit();

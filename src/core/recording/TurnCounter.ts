@@ -2,8 +2,8 @@ import { stepDeg, TURN_DEG } from '../angles';
 
 /** Sums the signed change of angle, so that rocking the shaft to and fro never makes a turn. */
 export class TurnCounter {
+  sumDeg = 0;
   private previousDeg: number | null = null;
-  private sumDeg = 0;
   private leastDeg = 0;
   private mostDeg = 0;
 

@@ -1,12 +1,16 @@
 import type { GaugeRecord } from '../../core/report/report';
+import type { Session } from '../../core/session';
 import type { Device } from '../adapter/link';
 import type { Database } from './Database';
 import { Table, type Row } from './Table';
 
 export type RememberedDevice = Device & { lastConnectedAt: string };
 
+/** Each channel of a receiver is a separate gauge. */
+type GaugeKey = Pick<Session, 'deviceId' | 'channel'>;
+
 const devices = new Table<RememberedDevice>('devices');
-const gaugeRecords = new Table<GaugeRecord & { id: string }>('gauge_records');
+const gaugeRecords = new Table<GaugeRecord>('gauge_records');
 
 export class DeviceStore {
   constructor(private readonly database: Database) {}
@@ -24,19 +28,23 @@ export class DeviceStore {
   forget(id: string) {
     return this.database.write(async (sql) => {
       await sql.runAsync('DELETE FROM devices WHERE id = ?', [id]);
-      await sql.runAsync('DELETE FROM gauge_records WHERE id = ?', [id]);
+      await sql.runAsync('DELETE FROM gauge_records WHERE device_id = ?', [id]);
     });
   }
 
-  async gaugeRecord(deviceId: string): Promise<GaugeRecord> {
+  async getGaugeRecord({ deviceId, channel }: GaugeKey): Promise<GaugeRecord | null> {
     const [row] = await this.database.read<Row>(
-      'SELECT gauge_serial, gauge_calibrated_on FROM gauge_records WHERE id = ?',
+      'SELECT gauge_serial, gauge_calibrated_on FROM gauge_records WHERE device_id = ? AND channel = ?',
       deviceId,
+      channel ?? '',
     );
-    return row ? gaugeRecords.fromRow(row) : { gaugeSerial: '', gaugeCalibratedOn: '' };
+    return row ? gaugeRecords.fromRow(row) : null;
   }
 
-  saveGaugeRecord(id: string, { gaugeSerial, gaugeCalibratedOn }: GaugeRecord) {
-    return this.database.write((sql) => gaugeRecords.upsert(sql, { id, gaugeSerial, gaugeCalibratedOn }));
+  saveGaugeRecord({ deviceId, channel }: GaugeKey, { gaugeSerial, gaugeCalibratedOn }: GaugeRecord) {
+    const params = [deviceId, channel ?? '', gaugeSerial, gaugeCalibratedOn];
+    return this.database.write((sql) =>
+      sql.runAsync('INSERT OR REPLACE INTO gauge_records VALUES (?, ?, ?, ?)', params),
+    );
   }
 }

@@ -32,6 +32,9 @@ export abstract class Job {
   abstract get takesSingles(): boolean;
   protected abstract receive(point: Point, isPress: boolean): void;
   protected abstract takeSingle(point: Point, trigger: Trigger): void;
+  /** Stores presses that were buffered until the unit and the channel were known. */
+  protected abstract storeBufferedPresses(points: Point[]): void;
+  protected abstract clearReadings(): void;
   protected abstract write(): Promise<void>;
   protected abstract subscribe(): Cancel[];
 
@@ -66,13 +69,20 @@ export abstract class Job {
     return this.intake.pointOf(this.usesGauge ? this.runtime.gauge.current() : { refusal: 'No gauge is connected.' });
   }
 
-  /** What the readout shows: the current point or, from a gauge that sends only presses, the last of them. */
-  get live(): Point | null {
-    const point = this.current();
-    if (!('refusal' in point)) return point;
-    const { status, feed } = this.runtime.gauge;
-    const pressed = this.usesGauge && status === 'connected' && feed.sendsOnlyPresses ? this.intake.latestRaw : null;
-    return pressed && this.intake.fromDatum(pressed);
+  /** The current value without the datum. For a press-only source it is the last press during this job. */
+  get rawPoint(): Point | null {
+    const { gauge } = this.runtime;
+    if (!this.usesGauge || gauge.status !== 'connected') return null;
+    const reading = gauge.feed.sendsOnlyPresses ? this.intake.lastPress : gauge.current();
+    if (!reading || 'refusal' in reading) return null;
+    const point = this.intake.toRawPoint(reading);
+    return 'refusal' in point ? null : point;
+  }
+
+  /** The point that the readout displays: `rawPoint` with the datum applied. */
+  get livePoint(): Point | null {
+    const { rawPoint } = this;
+    return rawPoint && this.intake.fromDatum(rawPoint);
   }
 
   takeReading(): Refusal | null {
@@ -88,12 +98,14 @@ export abstract class Job {
 
   confirmUnit(unit: Unit) {
     this.intake.gaugeUnit = unit;
-    this.takeWaitingPresses();
+    this.flushBufferedPresses();
   }
 
+  /** A change of channel clears the readings, because a session must not contain readings from two gauges. */
   chooseChannel(channel: string | null) {
-    this.intake.settleChannel(channel);
-    this.takeWaitingPresses();
+    if (channel !== this.intake.channel && this.hasReadings) this.clearReadings();
+    this.intake.selectChannel(channel);
+    this.flushBufferedPresses();
   }
 
   async discard() {
@@ -101,8 +113,8 @@ export abstract class Job {
     await this.runtime.sessions.remove(this.session.id);
   }
 
-  protected takeWaitingPresses() {
-    if (this.takesSingles) this.intake.releaseWaiting().forEach((point) => this.takeSingle(point, 'device'));
+  private flushBufferedPresses() {
+    this.storeBufferedPresses(this.intake.releaseWaiting());
     this.changed.emit();
   }
 

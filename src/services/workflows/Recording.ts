@@ -37,7 +37,7 @@ export class Recording extends Job {
   }
 
   get session(): Session {
-    const { series, elapsedMs, endReason, turn, state } = this.recorder;
+    const { series, elapsedMs, endReason, maxStepDeg, missedMs, state } = this.recorder;
     const { datum, gaugeUnit, channel } = this.intake;
     this.summary ??= summarise(series);
     // An empty session is never stored as complete, so that a kill leaves it to the prompt at launch.
@@ -48,7 +48,8 @@ export class Recording extends Job {
       ...{ datum, gaugeUnit, channel, endReason },
       state: isComplete ? 'complete' : state === 'recording' ? 'recording' : 'paused',
       durationMs: elapsedMs,
-      turnedDeg: turn.sweptDeg,
+      maxStepDeg,
+      missedMs,
     };
   }
 
@@ -64,8 +65,19 @@ export class Recording extends Job {
     return this.recorder.takesSingles;
   }
 
-  override get live() {
-    return this.row.source === 'typed' ? this.recorder.series.last : super.live;
+  override get livePoint() {
+    return this.row.source === 'typed' ? this.recorder.series.last : super.livePoint;
+  }
+
+  /** A press-only source has no current value, so continuous mode would never store a sample. */
+  get needsSingleMode() {
+    return this.row.mode === 'continuous' && this.usesGauge && this.runtime.gauge.feed.sendsOnlyPresses;
+  }
+
+  switchToSingleMode() {
+    this.row = { ...this.row, mode: 'single', autoStopTurn: false };
+    this.recorder.switchToSingleMode();
+    this.changed.emit();
   }
 
   start(): Refusal | null {
@@ -94,10 +106,7 @@ export class Recording extends Job {
 
   undo() {
     this.recorder.undo();
-    this.undoneTo = Math.min(this.undoneTo, this.recorder.series.length);
-    this.summary = null;
-    this.saver.saveNow();
-    this.changed.emit();
+    this.onSamplesRemoved();
   }
 
   /** Only before the first sample, since all of a session's samples must share one datum. */
@@ -132,6 +141,16 @@ export class Recording extends Job {
     this.recorder.takeSingle(point, trigger);
   }
 
+  protected storeBufferedPresses(points: Point[]) {
+    for (const point of points) this.recorder.addBufferedPress(point);
+    this.onGaugeStatus();
+  }
+
+  protected clearReadings() {
+    this.recorder.clearSamples();
+    this.onSamplesRemoved();
+  }
+
   protected async write() {
     const { series } = this.recorder;
     const from = (this.storedCount = Math.min(this.storedCount, this.undoneTo));
@@ -149,17 +168,26 @@ export class Recording extends Job {
     if (this.row.source === 'typed' || !this.isUnderWay) return;
     const { status } = this.runtime.gauge;
     if (status === 'connected') this.recorder.release('dropout');
-    else if (status === 'reconnecting') this.recorder.hold('dropout');
+    // Completion is deferred while presses are buffered, so that the user can still confirm the unit or channel.
+    else if (status === 'reconnecting' || this.intake.waitingPresses > 0) this.recorder.hold('dropout');
     else this.recorder.finish('dropout');
+  }
+
+  private onSamplesRemoved() {
+    this.undoneTo = Math.min(this.undoneTo, this.recorder.series.length);
+    this.summary = null;
+    this.saver.saveNow();
+    this.changed.emit();
   }
 
   private onSample() {
     this.summary = null;
-    this.intake.settleChannel();
     if (this.row.mode === 'single') {
       this.saver.saveNow();
       this.runtime.hapticTick();
     } else {
+      // A line from another channel must not interrupt the sampling with a channel prompt.
+      this.intake.selectChannel(this.intake.channel);
       this.saver.saveSoon();
     }
     this.changed.emit();
@@ -169,6 +197,6 @@ export class Recording extends Job {
     if (this.recorder.state === 'complete')
       this.row = { ...this.row, endedAt: this.runtime.clock.date().toISOString() };
     this.saver.saveNow();
-    this.takeWaitingPresses();
+    this.changed.emit();
   }
 }

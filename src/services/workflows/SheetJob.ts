@@ -1,16 +1,19 @@
 import { Stopwatch } from '../../core/clock';
-import { crankInHand, nextCell, readingCount, withCrank, type CrankReading } from '../../core/crankshaft/sheet';
+import { crankInHand, nextCell, readingCount, withCrank } from '../../core/crankshaft/sheet';
+import type { CrankSheet } from '../../core/crankshaft/sheet';
 import type { Point } from '../../core/recording/Intake';
-import { isDemo, type CrankSession, type Trigger } from '../../core/session';
-import { originOf } from '../adapter/link';
+import { isCrankSession, isDemo, type CrankSession, type Trigger } from '../../core/session';
+import { originOf, type Device } from '../adapter/link';
 import type { Runtime } from '../runtime';
 import { Job } from './Job';
 
-/** Fills a crankshaft sheet. Each change is stored at once, and nothing but a full sheet ends it. */
+/** Fills a crankshaft sheet. Each change is saved immediately, and only the last reading completes the session. */
 export class SheetJob extends Job {
-  /** The crank last worked on, whose results stay in view until the next one is begun. */
+  /** The number of the crank that was last changed or selected. Its results are displayed. */
   crank: number;
   private row: CrankSession;
+  /** The crank number of each reading that this instance added. The order of earlier readings is not stored. */
+  private undoStack: number[] = [];
   private readonly earlierMs: number;
   private readonly stopwatch: Stopwatch;
 
@@ -30,10 +33,21 @@ export class SheetJob extends Job {
     return nextCell(this.row.sheet, this.crank);
   }
 
-  /** Simulated and real readings never meet in one sheet, whatever is connected when it is resumed. */
+  /** A demo sheet accepts only the demo device, any other sheet only real devices, and a typed sheet none. */
   get usesGauge() {
     const { device } = this.runtime.gauge;
-    return device !== null && (device.transport === 'demo') === isDemo(this.row);
+    if (device === null || this.row.source === 'typed') return false;
+    return (device.transport === 'demo') === isDemo(this.row);
+  }
+
+  /** True if the current crank has readings from a device other than the connected one. Their zeros would differ. */
+  get hasDeviceMismatch() {
+    const { next } = this;
+    const device = this.runtime.gauge.activeDevice;
+    if (!next || !device || !this.usesGauge) return false;
+    return this.row.sheet.readings[next.crank - 1].some(
+      ({ deviceId }) => deviceId !== undefined && deviceId !== device.id,
+    );
   }
 
   get hasReadings() {
@@ -41,7 +55,11 @@ export class SheetJob extends Job {
   }
 
   get takesSingles() {
-    return this.next !== null;
+    return this.next !== null && !this.hasDeviceMismatch;
+  }
+
+  get canUndo() {
+    return this.undoStack.length > 0;
   }
 
   selectCrank(crank: number) {
@@ -50,12 +68,17 @@ export class SheetJob extends Job {
     this.changed.emit();
   }
 
-  undo() {
-    this.change(this.crank, (readings) => readings.slice(0, -1));
+  undoReading() {
+    const crank = this.undoStack.pop();
+    if (crank === undefined) return;
+    const sheet = withCrank(this.row.sheet, crank, (readings) => readings.slice(0, -1));
+    this.updateSheet(sheet, crank);
   }
 
-  retake(crank: number) {
-    this.change(crank, () => []);
+  retakeCrank(crank: number) {
+    this.undoStack = this.undoStack.filter((entry) => entry !== crank);
+    const sheet = withCrank(this.row.sheet, crank, () => []);
+    this.updateSheet(sheet, crank);
   }
 
   protected subscribe() {
@@ -76,14 +99,25 @@ export class SheetJob extends Job {
 
   protected takeSingle({ value }: Point, trigger: Trigger) {
     const { next } = this;
-    const { device } = this.runtime.gauge;
-    if (!next) return;
-    if (trigger !== 'typed' && device) {
-      this.intake.settleChannel();
-      this.row = { ...this.row, ...originOf(device), gaugeUnit: this.intake.gaugeUnit, channel: this.intake.channel };
-    }
-    this.change(next.crank, (readings) => [...readings, { value, trigger }]);
+    if (!next || this.hasDeviceMismatch) return;
+    const device = trigger === 'typed' ? null : this.runtime.gauge.device;
+    if (device) this.setSourceDevice(device);
+    this.undoStack.push(next.crank);
+    const sheet = withCrank(this.row.sheet, next.crank, (readings) => [
+      ...readings,
+      { value, trigger, deviceId: device?.id },
+    ]);
+    this.updateSheet(sheet, next.crank);
     this.runtime.hapticTick();
+  }
+
+  protected storeBufferedPresses(points: Point[]) {
+    for (const point of points) this.takeSingle(point, 'device');
+  }
+
+  protected clearReadings() {
+    this.undoStack = [];
+    this.updateSheet({ ...this.row.sheet, readings: this.row.sheet.readings.map(() => []) }, 1);
   }
 
   protected write() {
@@ -96,27 +130,45 @@ export class SheetJob extends Job {
     this.intake.forgetSource();
     if (this.runtime.gauge.device?.id !== deviceId) return;
     this.intake.gaugeUnit = gaugeUnit;
-    if (channel !== null) this.intake.settleChannel(channel);
+    if (channel !== null) this.intake.selectChannel(channel);
   }
 
-  private change(crank: number, edit: (readings: CrankReading[]) => CrankReading[]) {
-    const sheet = withCrank(this.row.sheet, crank, edit);
-    const isFull = nextCell(sheet, crank) === null;
+  /** `deviceName` lists every device that supplied readings, because the report prints it as the source. */
+  private setSourceDevice(device: Device) {
+    const { gaugeUnit, channel } = this.intake;
+    let deviceName = this.hasReadings ? this.row.deviceName : device.name;
+    if (this.hasReadings && device.id !== this.row.deviceId) deviceName += `, ${device.name}`;
+    this.row = { ...this.row, ...originOf(device), deviceName, gaugeUnit, channel };
+  }
+
+  private updateSheet(sheet: CrankSheet, changedCrank: number) {
+    const isComplete = nextCell(sheet, changedCrank) === null;
     this.row = {
       ...this.row,
       sheet,
       sampleCount: readingCount(sheet),
       includedCount: readingCount(sheet),
       durationMs: this.earlierMs + Math.round(this.stopwatch.elapsedMs),
-      state: isFull ? 'complete' : 'paused',
-      endReason: isFull ? 'sheet-full' : null,
-      endedAt: isFull ? this.runtime.clock.date().toISOString() : null,
+      state: isComplete ? 'complete' : 'paused',
+      endReason: isComplete ? 'sheet-full' : null,
+      endedAt: isComplete ? this.runtime.clock.date().toISOString() : null,
     };
     this.saver.saveNow();
-    this.selectCrank(crank);
+    this.selectCrank(changedCrank);
   }
 
   private cueDemo() {
     this.runtime.demo.play(this.next ?? 'continuous');
   }
+}
+
+/** Reuses a job with unsaved readings, because a new job would overwrite them with the older stored row. */
+export async function openSheetJob(runtime: Runtime, sessionId: string): Promise<SheetJob> {
+  const previousJob = runtime.sheetJobs.get(sessionId);
+  if (previousJob && !previousJob.saver.isSaved) return previousJob;
+  const session = await runtime.sessions.get(sessionId);
+  if (!isCrankSession(session)) throw new Error(`Session ${sessionId} has no crankshaft sheet`);
+  const job = new SheetJob(runtime, session);
+  runtime.sheetJobs.set(sessionId, job);
+  return job;
 }

@@ -16,14 +16,13 @@ export function jobWarnings(job: Job, { status, feed }: Gauge, now: number): str
 
 export function recordingWarnings(recording: Recording, gauge: Gauge, now: number): string[] {
   const { recorder, setup, usesGauge } = recording;
-  const isContinuous = usesGauge && setup.mode === 'continuous' && recorder.state !== 'complete';
+  const isContinuous = usesGauge && setup.mode === 'continuous';
   const { sendsOnlyPresses, unusable } = gauge.feed;
   const current = recording.current();
   const isStarved = isContinuous && recorder.state === 'recording' && !sendsOnlyPresses && !unusable;
   const warnings = [
     recorder.holds.has('user') && 'Paused. Nothing is recorded until you tap Play.',
     recorder.holds.has('background') && 'Paused because Runtrue went to the background. Tap Play to go on.',
-    isContinuous && sendsOnlyPresses && 'This gauge sends only when pressed. Go back and choose single mode.',
     isStarved && 'refusal' in current && `Nothing is being sampled. ${current.refusal}`,
     recorder.isAutoStopStuck && 'The angle is not changing, so auto-stop cannot fire. Tap Stop after the turn.',
   ];

@@ -26,13 +26,14 @@ export interface GeneratedReport {
   file: SharedFile & { path: string };
 }
 
-/** One gauge's record can speak for a report only if that gauge took all its sessions. */
-const soleDeviceId = ([first, ...rest]: Session[]) =>
-  rest.every(({ deviceId }) => deviceId === first.deviceId) ? first.deviceId : null;
+const hasSingleGauge = (sessions: Session[]) =>
+  sessions.every(({ deviceId, channel }) => deviceId === sessions[0].deviceId && channel === sessions[0].channel);
 
 export async function startingDraft(runtime: Runtime, sessions: Session[]): Promise<ReportDraft> {
+  const gaugeRecord = hasSingleGauge(sessions) ? await runtime.devices.getGaugeRecord(sessions[0]) : null;
   return {
-    ...(await runtime.devices.gaugeRecord(soleDeviceId(sessions) ?? '')),
+    gaugeSerial: gaugeRecord?.gaugeSerial ?? '',
+    gaugeCalibratedOn: gaugeRecord?.gaugeCalibratedOn ?? '',
     photo: null,
     logo: await loadLogo(runtime, runtime.settings.current.logoPath),
     signature: null,
@@ -94,8 +95,7 @@ export async function saveReport(
 }
 
 export async function rememberGauge({ devices }: Runtime, { sessions, draft }: GeneratedReport) {
-  const deviceId = soleDeviceId(sessions);
-  if (deviceId !== null) await devices.saveGaugeRecord(deviceId, draft);
+  if (hasSingleGauge(sessions)) await devices.saveGaugeRecord(sessions[0], draft);
 }
 
 /** Checks that the file is there, because printing a missing one crashes Android. */

@@ -43,9 +43,11 @@ test.each([
   [
     'an undersampled turn',
     [0, 100, 200, 300],
-    { turnedDeg: 360 },
+    { maxStepDeg: 100 },
     ['Part of a turn: 0° covered', expect.stringMatching(/too fast/)],
   ],
+  ['three of four steps', [0, 90, 180], { steps: 4 }, ['Part of a turn: 180° covered']],
+  ['missed time in a full turn', listAngles(10), { missedMs: 4000 }, []],
   ['a dropout', listAngles(10), { endReason: 'dropout' }, [expect.stringMatching(/Cut off/)]],
 ])('the caveats are correct for %s', async (_description, angles, overrides, expectedCaveats) => {
   const verdict = await getVerdict(createShaftPoints(angles), overrides);

@@ -1,5 +1,5 @@
 import { DEMO_DEVICE, originOf } from '../../../src/services/adapter/link';
-import { SheetJob } from '../../../src/services/workflows/SheetJob';
+import { openSheetJob, SheetJob } from '../../../src/services/workflows/SheetJob';
 import { createSession, createSheet, formatTriggerLine } from '../../support/fixtures';
 import { createConnectedHarness, createHarness, createStreamingHarness, TEST_DEVICES } from '../../support/Harness';
 
@@ -38,10 +38,52 @@ test('the last reading completes the sheet', async () => {
   expect(job.session).toMatchObject({ state: 'complete', endReason: 'sheet-full' });
 });
 
-test('retake reopens a complete sheet', async () => {
+test('undoReading removes the last added reading, whichever crank is selected', async () => {
+  const job = startSheetJob(await createHarness(), [[0, 0, 0, 0, 0], []]);
+  job.typeReading(1);
+  job.selectCrank(1);
+  job.undoReading();
+  expect(job.session.sheet.readings.map(({ length }) => length)).toEqual([5, 0]);
+});
+
+test('undoReading does not remove readings that were loaded from the database', async () => {
+  const job = startSheetJob(await createHarness(), [[0, 0, 0, 0, 0]]);
+  job.undoReading();
+  expect(job.session.sheet.readings[0]).toHaveLength(5);
+});
+
+test('reopening a sheet during write failures keeps its unsaved readings', async () => {
+  const harness = await createHarness();
+  const { id } = await harness.storeSession([], { sheet: createSheet([[]]) });
+  harness.sqlite.getFault = (sql) => (sql.startsWith('INSERT') ? 'before' : null);
+  (await openSheetJob(harness.runtime, id)).typeReading(1);
+  const reopenedJob = await openSheetJob(harness.runtime, id);
+
+  harness.sqlite.getFault = () => null;
+  reopenedJob.typeReading(2);
+  await harness.clock.advanceTime(2000);
+
+  expect((await harness.runtime.sessions.get(id)).sheet.readings).toMatchObject([[{ value: 1 }, { value: 2 }]]);
+});
+
+test('a second device can add to a partially measured crank only after retakeCrank', async () => {
+  const harness = await createConnectedHarness(TEST_DEVICES.wifi);
+  const job = startSheetJob(harness, [[]]);
+  harness.sendText(formatTriggerLine(1));
+  await harness.connectDevice(TEST_DEVICES.ble);
+
+  harness.sendText(formatTriggerLine(2));
+  expect(job.session.sheet.readings).toMatchObject([[{ value: 1 }]]);
+
+  job.retakeCrank(1);
+  harness.sendText(formatTriggerLine(3));
+  expect(job.session.sheet.readings).toMatchObject([[{ value: 3 }]]);
+});
+
+test('retakeCrank reopens a complete sheet', async () => {
   const job = startSheetJob(await createHarness(), [[0, 0, 0, 0]]);
   job.typeReading(0);
-  job.retake(1);
+  job.retakeCrank(1);
   expect(job.session.state).toBe('paused');
   expect(job.next).toEqual({ crank: 1, position: 'X' });
 });

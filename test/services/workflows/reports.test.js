@@ -90,6 +90,11 @@ describe('gauge record', () => {
     expect(await startingDraft(runtime, [session])).toMatchObject(gaugeRecord);
   });
 
+  test('does not prefill a draft for another channel of the same device', async () => {
+    const draft = await startingDraft(runtime, [{ ...session, channel: '02' }]);
+    expect(draft).toMatchObject({ gaugeSerial: '', gaugeCalibratedOn: '' });
+  });
+
   test('does not prefill a draft that includes another device', async () => {
     const draft = await startingDraft(runtime, [session, { ...session, deviceId: 'second-gauge' }]);
     expect(draft).toMatchObject({ gaugeSerial: '', gaugeCalibratedOn: '' });

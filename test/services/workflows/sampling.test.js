@@ -39,11 +39,33 @@ test('a turn that is too fast for the rate gets a caveat', async () => {
   expect(verdictOf(recording.session).caveats).toContainEqual(expect.stringMatching(/too fast/));
 });
 
+test('a gap caused by a pause does not get the too-fast caveat', async () => {
+  const harness = await createStreamingHarness();
+  const recording = harness.startRecording({ autoStopTurn: true });
+  await harness.streamLines(1800, (index) => formatLine(0, index * 10));
+  recording.pause();
+  await harness.streamLines(900, (index) => formatLine(0, 180 + index * 10));
+  recording.resume();
+  await harness.streamLines(2000, (index) => formatLine(0, wrapDeg(270 + index * 10)));
+  expect(verdictOf(recording.session).caveats).toEqual([expect.stringMatching(/Part of a turn/)]);
+});
+
+test('a recovered dropout in a recording without angles gets a caveat', async () => {
+  const createDigimaticLine = () => 'FFFF000001030\r';
+  const harness = await createConnectedHarness();
+  await harness.streamLines(1000, createDigimaticLine);
+  const recording = harness.startRecording();
+  await harness.streamLines(1000, createDigimaticLine);
+  harness.network.resetConnections();
+  await harness.streamLines(2000, createDigimaticLine);
+  expect(verdictOf(recording.session).caveats).toEqual(['The gauge gave no readings for 0.6 s']);
+});
+
 test('an oscillating angle does not complete a turn', async () => {
   const harness = await createStreamingHarness();
   const recording = harness.startRecording({ autoStopTurn: true });
   await harness.streamLines(2000, (index) => formatLine(0, index % 2 === 0 ? 100 : 0));
-  expect(recording.session).toMatchObject({ state: 'recording', turnedDeg: 100 });
+  expect(recording.recorder).toMatchObject({ state: 'recording', turn: { sumDeg: 0 } });
 });
 
 test('rotation and time during a pause are not counted', async () => {
@@ -53,7 +75,7 @@ test('rotation and time during a pause are not counted', async () => {
   await harness.streamLines(1300, (index) => formatLine(0, wrapDeg(index * 40)));
   recording.resume();
   await harness.streamLines(800, (index) => formatLine(0, wrapDeg(160 + index * 40)));
-  expect(recording.session).toMatchObject({ state: 'recording', turnedDeg: 320, durationMs: 800 });
+  expect(recording.recorder).toMatchObject({ state: 'recording', turn: { sumDeg: 320 }, elapsedMs: 800 });
 });
 
 test('a constant angle with a changing value produces the auto-stop warning', async () => {
@@ -68,7 +90,7 @@ test('a source that sends only presses is not sampled in continuous mode', async
   const recording = harness.startRecording({ autoStopTurn: true });
   await harness.streamLines(2000, (index) => formatTriggerLine(0.01, wrapDeg(index * 90)));
   expect(recording.hasReadings).toBe(false);
-  expect(harness.getWarnings(recording)).toEqual([expect.stringMatching(/choose single mode/)]);
+  expect(recording.needsSingleMode).toBe(true);
 });
 
 test('the session is completed and saved at Limits.samples', async () => {

@@ -62,6 +62,42 @@ describe('with a connected gauge', () => {
     expect(await harness.getStoredValues()).toEqual([5.08]);
   });
 
+  test('a buffered press is stored when the unit is confirmed during a pause', async () => {
+    harness.sendText('01A+0000.200\r');
+    recording.pause();
+    recording.confirmUnit('mm');
+    expect(await harness.getStoredValues()).toEqual([0.2]);
+  });
+
+  test('a buffered press is stored when the unit is confirmed after the link is lost', async () => {
+    harness.sendText('01A+0000.200\r');
+    harness.gauge.disconnect();
+    recording.confirmUnit('mm');
+    expect(await harness.getStoredValues()).toEqual([0.2]);
+    expect(recording.session.endReason).toBe('dropout');
+  });
+
+  test('a press from an earlier session is not available for Zero', () => {
+    harness.sendText(formatTriggerLine(25.03));
+    recording.stop();
+    expect(harness.startRecording({ mode: 'single' }).rawPoint).toBeNull();
+  });
+
+  test('a change of channel resets the zero', async () => {
+    harness.sendText('01A+0005.000\r02A+0000.010\r');
+    recording.setDatum({ zeroMm: 5 });
+    recording.chooseChannel('2');
+    recording.confirmUnit('mm');
+    expect(await harness.getStoredValues()).toEqual([0.01]);
+  });
+
+  test('selecting a channel that appeared later replaces the samples of the first channel', async () => {
+    harness.sendText('DT10001+0000005.000M\rDT10002+0000000.010M\r');
+    expect(await harness.getStoredValues()).toEqual([5]);
+    recording.chooseChannel('02');
+    expect(await harness.getStoredValues()).toEqual([0.01]);
+  });
+
   test('a confirmed unit does not carry over to the next session', () => {
     harness.sendText('01A+0000.200\r');
     recording.confirmUnit('in');
