@@ -13,22 +13,29 @@ export class Signal<T = void> {
   }
 }
 
-const REDRAW_GAP_MS = 30;
+const THROTTLE_WINDOW_MS = 50;
+/** Allows a line, a sampler tick and a heartbeat to coincide without delaying each other. */
+const MAX_EMITS_PER_WINDOW = 3;
 
-/** Tells the screen at once, then at most once per gap, so that a flood of lines cannot starve the controls. */
+/** A throttled signal, so that a high line rate cannot starve the UI. Excess emits merge into one at the window's end. */
 export class RedrawSignal extends Signal {
-  private readonly gap: Alarm;
-  private missed = false;
+  private readonly windowTimer: Alarm;
+  private emitCount = 0;
 
   constructor(clock: Clock) {
     super();
-    this.gap = new Alarm(clock);
+    this.windowTimer = new Alarm(clock);
   }
 
   override emit() {
-    this.missed = this.gap.isSet;
-    if (this.missed) return;
-    this.gap.set(REDRAW_GAP_MS, () => this.missed && this.emit());
-    super.emit();
+    if (!this.windowTimer.isSet) this.windowTimer.set(THROTTLE_WINDOW_MS, () => this.closeWindow());
+    this.emitCount++;
+    if (this.emitCount <= MAX_EMITS_PER_WINDOW) super.emit();
+  }
+
+  private closeWindow() {
+    const hasSuppressedEmits = this.emitCount > MAX_EMITS_PER_WINDOW;
+    this.emitCount = 0;
+    if (hasSuppressedEmits) this.emit();
   }
 }

@@ -51,7 +51,8 @@ export function LinePlot({ setup, minHeight, grew, onSelect, ...series }: Props)
   const [only, setOnly] = useState<Axis | null>(null);
   const [zoom] = useState(() => new Zoom());
   const isZoomed = useWatch(zoom.changed, () => zoom.viewport !== null);
-  const spec = size && { ...size, ...series, unit: setup.unit, sizeLimits: setup.sizeLimits, xColumn };
+  const isLive = grew !== undefined;
+  const spec = size && { ...size, ...series, unit: setup.unit, sizeLimits: setup.sizeLimits, xColumn, isLive };
 
   function onMove(move: Move) {
     // An empty plot has no range worth holding on to.

@@ -1,4 +1,4 @@
-import { least } from 'd3-array';
+import { least, nice } from 'd3-array';
 import { Colors } from '../../constants/Colors';
 import type { Series } from '../recording/Series';
 import type { Sample, SizeLimits } from '../session';
@@ -7,7 +7,7 @@ import { axesFor, FLAT_SPAN_MM, limitLine, type Axes } from './axes';
 import { dots, path, selectionMark, type Drawing, type Shape, type Size, type XY } from './shapes';
 import { PATH_SCALE, thin, tracePath } from './thinning';
 import { sampleTicks, timeTicks } from './ticks';
-import { rangeOver, spanOf, type View, type Viewport } from './viewport';
+import { rangeOver, spanOf, type Range, type View, type Viewport } from './viewport';
 
 export type XColumn = 'tMs' | 'index';
 
@@ -20,6 +20,8 @@ export interface LinePlotSpec extends Size {
   /** Null shows everything. */
   zoom: Viewport | null;
   selected?: Sample | null;
+  /** Rounds the axis ranges outwards, so that most new samples redraw the trace but not the axes. */
+  isLive?: boolean;
 }
 
 const X_AXES = {
@@ -28,10 +30,16 @@ const X_AXES = {
 };
 const MOST_Y_ZOOM = 100;
 const MOST_DOTS = 60;
+const LIVE_RANGE_STEP_COUNT = 8;
 
 const seriesOf = ({ included, excluded }: LinePlotSpec) => (excluded ? [included, excluded] : [included]);
 
-function wholeViewport(spec: LinePlotSpec): Viewport {
+function roundRangeOutwards(range: Range): Range {
+  const [min, max] = nice(range.min, range.max, LIVE_RANGE_STEP_COUNT);
+  return { min, max };
+}
+
+function getFullViewport(spec: LinePlotSpec): Viewport {
   const values = spec.sizeLimits ? [spec.sizeLimits.lowerMm, spec.sizeLimits.upperMm] : [];
   const xs = [0, X_AXES[spec.xColumn].shortestWhole];
   for (const { statistics, columns, length } of seriesOf(spec)) {
@@ -39,11 +47,13 @@ function wholeViewport(spec: LinePlotSpec): Viewport {
     values.push(statistics.min, statistics.max);
     xs.push(columns[spec.xColumn][length - 1]);
   }
-  return { x: rangeOver(xs, 0, 0.02), y: rangeOver(values.length > 0 ? values : [0], FLAT_SPAN_MM, 0.08) };
+  const yRange = rangeOver(values.length > 0 ? values : [0], FLAT_SPAN_MM, 0.08);
+  if (spec.isLive) xs.push(roundRangeOutwards(rangeOver(xs, 0)).max);
+  return { x: rangeOver(xs, 0, 0.02), y: spec.isLive ? roundRangeOutwards(yRange) : yRange };
 }
 
 export function lineView(spec: LinePlotSpec): View & Axes {
-  const whole = wholeViewport(spec);
+  const whole = getFullViewport(spec);
   const viewport = spec.zoom ?? whole;
   const leastSpan = { x: X_AXES[spec.xColumn].leastSpan, y: spanOf(whole.y) / MOST_Y_ZOOM };
   return { ...axesFor(spec, viewport, spec.unit), viewport, whole, leastSpan };
