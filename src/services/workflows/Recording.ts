@@ -185,12 +185,13 @@ export class Recording extends Job {
     if (this.row.mode === 'single') {
       this.saver.saveNow();
       this.runtime.hapticTick();
+      this.changed.emit();
     } else {
       // A line from another channel must not interrupt the sampling with a channel prompt.
       this.intake.selectChannel(this.intake.channel);
+      // No redraw here: the next line or heartbeat draws this sample, which halves the renders at 10 Hz.
       this.saver.saveSoon();
     }
-    this.changed.emit();
   }
 
   private onStateChange() {
