@@ -27,6 +27,7 @@ test('three points, as found and as left, give one PDF with the correct table', 
     fields: { 'Session name': 'Shaft', 'Machine ID': 'PUMP-07', 'Measuring point': 'Seat 1' },
   });
   await app.tapControl('Start');
+  await app.expectHeading('Record');
   adapter.sendPresses([[0, MARK_DEG]]);
   await app.tapControl('Set 0° here');
   await recordPoints(app, adapter, [0.03, 0.06, 0.02]);
