@@ -31,7 +31,8 @@ export function resultText({ deflection, limits }: CrankResult, key: ResultKey, 
 export function resultCell(crank: CrankResult, key: ResultKey, sheet: CrankSheet, display: Display) {
   const { text, isOver } = resultText(crank, key, sheet, display);
   if (!isOver) return { text };
-  return { text: `${text}!`, outcome: key === 'v' || key === 'h' ? ('fail' as const) : ('unfinished' as const) };
+  // The marker is a prefix, because a trailing "!" can be misread as the digit 1.
+  return { text: `! ${text}`, outcome: key === 'v' || key === 'h' ? ('fail' as const) : ('unfinished' as const) };
 }
 
 /** The maker's limits, then each crank's own. */

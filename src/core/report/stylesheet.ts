@@ -5,7 +5,8 @@ import type { Paper } from './paper';
 /** Nothing has a page's height, since such a box adds a blank page. Nothing depends on a background being printed. */
 export const stylesheet = ({ width, height, margin }: Paper) =>
   new Markup(`
-@page { size: ${width}pt ${height}pt; margin: ${margin}pt; }
+@page { size: ${width}pt ${height}pt; margin: ${margin}pt;
+  @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); font: 9px Roboto, sans-serif; color: ${Colors.muted}; } }
 * { box-sizing: border-box; }
 body { margin: 0 1px; color: ${Colors.text}; font: 12px/1.35 -apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif;
   overflow-wrap: anywhere; font-variant-ligatures: no-common-ligatures; -webkit-text-size-adjust: none; }
