@@ -14,7 +14,6 @@ export const Colors = {
   pass: '#1b7a36',
   passTint: '#e6f4ea',
   fail: '#cc0000',
-  failTint: '#fdecec',
   caution: '#7a4a00',
   cautionTint: '#fff1d1',
   highlight: '#b35900',

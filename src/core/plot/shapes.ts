@@ -43,7 +43,7 @@ export interface Drawing extends Size {
   shapes: Shape[];
 }
 
-export const LABEL_SIZE = 11;
+const LABEL_SIZE = 11;
 
 /** An estimate, since nothing here can measure a font. */
 export const textWidth = (text: string) => text.length * LABEL_SIZE * 0.58;
