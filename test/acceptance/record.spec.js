@@ -104,6 +104,12 @@ test('a continuous recording of a press-only source can switch to single mode', 
   await expect(app.getStatistic('min')).toHaveText('0.020');
 });
 
+test('the dial needle rotates to the reading', async ({ app }) => {
+  await app.startTypedRecording();
+  await app.typeReadings([0.05]);
+  await expect(app.getByTestId('dial-needle')).toHaveAttribute('style', /rotate\(90deg\)/);
+});
+
 test('Undo removes the last reading', async ({ app }) => {
   await app.startTypedRecording();
   await app.typeReadings([0.01, 9]);

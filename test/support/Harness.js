@@ -21,7 +21,7 @@ export const TEST_DEVICES = { wifi: wifiDevice('adapter.test', 9000), ble: bleDe
 const LINE_INTERVAL_MS = 100;
 
 /** Runs the service layer of the app on fake platform services. */
-export class Harness {
+class Harness {
   clock = new FakeClock();
   rig = new Rig();
   network = new FakeNetwork(this.clock);
@@ -29,6 +29,7 @@ export class Harness {
   foregroundSignal = new Signal();
   notificationSignal = new Signal();
   hapticCount = 0;
+  isKeptAwake = false;
   testPeripheral = {
     id: TEST_DEVICES.ble.id,
     name: TEST_DEVICES.ble.name,
@@ -49,7 +50,7 @@ export class Harness {
   }
 
   async launchApp() {
-    this.runtime = await getRuntime({
+    this.services = {
       clock: this.clock,
       documents: this.documents,
       cache: this.cache,
@@ -62,7 +63,14 @@ export class Harness {
       renderPdf: async (html) => Buffer.from(html).toString('base64'),
       onForeground: this.foregroundSignal.on,
       hapticTick: () => this.hapticCount++,
-    });
+      keepAwake: () => {
+        this.isKeptAwake = true;
+        return () => {
+          this.isKeptAwake = false;
+        };
+      },
+    };
+    this.runtime = await getRuntime(this.services);
     return this;
   }
 
