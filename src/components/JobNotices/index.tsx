@@ -32,8 +32,8 @@ export function JobNotices<T extends Job>({ job, warningsOf }: Props<T>) {
   const others = intake.channels.filter((channel) => channel !== intake.channel);
 
   async function selectChannel(channel: string | null) {
-    if (hasReadings && channel !== intake.channel) {
-      const message = `The ${countOf(job.session.sampleCount, 'reading')} taken on ${channelName(intake.channel)} will be cleared.`;
+    if (job.hasDeviceReadings && channel !== intake.channel) {
+      const message = `The readings taken on ${channelName(intake.channel)} will be cleared.`;
       if (!(await confirm({ title: `Switch to ${channelName(channel)}?`, message, yes: 'Clear', isDestructive: true })))
         return;
     }

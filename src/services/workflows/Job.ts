@@ -28,13 +28,15 @@ export abstract class Job {
   abstract get session(): Session;
   abstract get usesGauge(): boolean;
   abstract get hasReadings(): boolean;
+  /** True if any reading came from the connected device. */
+  abstract get hasDeviceReadings(): boolean;
   /** Whether a press, Take Reading or a typed value would be stored now. */
   abstract get takesSingles(): boolean;
   protected abstract receive(point: Point, isPress: boolean): void;
   protected abstract takeSingle(point: Point, trigger: Trigger): void;
   /** Stores presses that were buffered until the unit and the channel were known. */
   protected abstract storeBufferedPresses(points: Point[]): void;
-  protected abstract clearReadings(): void;
+  protected abstract clearDeviceReadings(): void;
   protected abstract write(): Promise<void>;
   protected abstract subscribe(): Cancel[];
 
@@ -101,9 +103,9 @@ export abstract class Job {
     this.flushBufferedPresses();
   }
 
-  /** A change of channel clears the readings, because a session must not contain readings from two gauges. */
+  /** A change of `channel` clears the device's readings, because a session must not mix two channels. */
   chooseChannel(channel: string | null) {
-    if (channel !== this.intake.channel && this.hasReadings) this.clearReadings();
+    if (channel !== this.intake.channel && this.hasDeviceReadings) this.clearDeviceReadings();
     this.intake.selectChannel(channel);
     this.flushBufferedPresses();
   }

@@ -61,6 +61,10 @@ export class Recording extends Job {
     return this.recorder.series.length > 0;
   }
 
+  get hasDeviceReadings() {
+    return this.usesGauge && this.hasReadings;
+  }
+
   get takesSingles() {
     return this.recorder.takesSingles;
   }
@@ -146,7 +150,7 @@ export class Recording extends Job {
     this.onGaugeStatus();
   }
 
-  protected clearReadings() {
+  protected clearDeviceReadings() {
     this.recorder.clearSamples();
     this.onSamplesRemoved();
   }

@@ -54,6 +54,10 @@ export class SheetJob extends Job {
     return this.row.sampleCount > 0;
   }
 
+  get hasDeviceReadings() {
+    return this.findDeviceCranks().length > 0;
+  }
+
   get takesSingles() {
     return this.next !== null && !this.hasDeviceMismatch;
   }
@@ -115,9 +119,9 @@ export class SheetJob extends Job {
     for (const point of points) this.takeSingle(point, 'device');
   }
 
-  protected clearReadings() {
-    this.undoStack = [];
-    this.updateSheet({ ...this.row.sheet, readings: this.row.sheet.readings.map(() => []) }, 1);
+  protected clearDeviceReadings() {
+    // In descending order, so that the first cleared crank ends up selected.
+    for (const crank of this.findDeviceCranks().reverse()) this.retakeCrank(crank);
   }
 
   protected write() {
@@ -131,6 +135,15 @@ export class SheetJob extends Job {
     if (this.runtime.gauge.device?.id !== deviceId) return;
     this.intake.gaugeUnit = gaugeUnit;
     if (channel !== null) this.intake.selectChannel(channel);
+  }
+
+  /** Returns the numbers of the cranks that have a reading from the connected device. */
+  private findDeviceCranks() {
+    const { device } = this.runtime.gauge;
+    if (!device) return [];
+    return this.row.sheet.readings.flatMap((readings, index) =>
+      readings.some(({ deviceId }) => deviceId === device.id) ? [index + 1] : [],
+    );
   }
 
   /** `deviceName` lists every device that supplied readings, because the report prints it as the source. */

@@ -80,6 +80,14 @@ test('a second device can add to a partially measured crank only after retakeCra
   expect(job.session.sheet.readings).toMatchObject([[{ value: 3 }]]);
 });
 
+test('a change of channel clears only the cranks measured with the connected device', async () => {
+  const harness = await createConnectedHarness();
+  const job = startSheetJob(harness, [[0, 0, 0, 0, 0], []]);
+  harness.sendText('DT10001+0000005.000M\rDT10002+0000000.010M\r');
+  job.chooseChannel('02');
+  expect(job.session.sheet.readings).toMatchObject([Array(5).fill({ value: 0 }), [{ value: 0.01 }]]);
+});
+
 test('retakeCrank reopens a complete sheet', async () => {
   const job = startSheetJob(await createHarness(), [[0, 0, 0, 0]]);
   job.typeReading(0);
