@@ -1,5 +1,5 @@
 import { Limits } from '../constants/Limits';
-import { isCrankSession, isDemo, type CrankSession, type Session, type Stage } from './session';
+import { getPointName, isCrankSession, isDemo, type CrankSession, type Session, type Stage } from './session';
 import { fold } from './text';
 import { fromMm, toMm, type Display, type Unit } from './units';
 
@@ -18,7 +18,7 @@ export function groupSessionsByPoint(sessions: Session[]): MeasuringPoint[] {
   const points = new Map<string, MeasuringPoint>();
   for (const session of oldestFirst(sessions)) {
     if (isCrankSession(session)) continue;
-    const name = session.point || session.name;
+    const name = getPointName(session);
     const key = fold(name);
     const point = points.get(key) ?? { key, name, sessions: [] };
     point.sessions.push(session);

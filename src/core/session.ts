@@ -112,6 +112,9 @@ export const TYPED_ORIGIN: Origin = { source: 'typed', deviceId: 'typed', device
 export const isCrankSession = (session: Session): session is CrankSession => session.sheet !== null;
 export const isDemo = (session: Origin) => session.source === 'demo';
 
+/** Returns `point`, or `name` if the session has no measuring point. */
+export const getPointName = ({ point, name }: SessionDetails) => point || name;
+
 export function newSession(id: string, setup: SessionSetup, origin: Origin, startedAt: Date): Session {
   return {
     ...setup,

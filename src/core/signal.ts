@@ -14,7 +14,7 @@ export class Signal<T = void> {
 }
 
 const THROTTLE_WINDOW_MS = 50;
-/** Allows a line, a sampler tick and a heartbeat to coincide without delaying each other. */
+/** Allows a line, a completed save and a heartbeat to coincide without delaying each other. */
 const MAX_EMITS_PER_WINDOW = 3;
 
 /** A throttled signal, so that a high line rate cannot starve the UI. Excess emits merge into one at the window's end. */

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Shared } from '../../constants/Theme';
 import { runLabel } from '../../core/describe/facts';
 import { groupSessionsByPoint, reportOrder, getLatestSessions } from '../../core/machine';
-import type { Session } from '../../core/session';
+import { getPointName, type Session } from '../../core/session';
 import { joinDetails } from '../../core/text';
 import { useNavigator } from '../../hooks/useNavigator';
 import { CheckBox } from '../CheckBox';
@@ -27,7 +27,7 @@ export function SessionPicker({ sessions }: { sessions: Session[] }) {
       session={session}
       accessory={
         <CheckBox
-          label={`Report ${joinDetails(session.point || session.name, runLabel(session))}`}
+          label={`Report ${joinDetails(getPointName(session), runLabel(session))}`}
           isChecked={ticked[session.id] ?? false}
           onPress={() => setTicked({ ...ticked, [session.id]: !ticked[session.id] })}
         />

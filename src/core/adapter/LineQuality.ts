@@ -1,3 +1,5 @@
+import { clamp } from '../plot/viewport';
+
 const WINDOW_MS = 5000;
 const SLOT_MS = 100;
 const SLOTS = WINDOW_MS / SLOT_MS;
@@ -32,7 +34,7 @@ export class LineQuality {
   /** Averages over `WINDOW_MS`, or over the time since the first line while that is shorter. */
   getLinesPerSecond(now: number) {
     const elapsedMs = now - (this.firstLineMs ?? now);
-    const intervalMs = Math.min(WINDOW_MS, Math.max(MIN_RATE_INTERVAL_MS, elapsedMs));
+    const intervalMs = clamp(elapsedMs, MIN_RATE_INTERVAL_MS, WINDOW_MS);
     return (this.recent(now, 'lines') * 1000) / intervalMs;
   }
 

@@ -1,7 +1,7 @@
 import type { MeasuredSession } from '../analysis/measurement';
 import { formatZonedMoment } from '../dates';
 import { reportSubject, sessionFacts, stationText, withText, type Fact } from '../describe/facts';
-import { isCrankSession, isDemo, type CrankSession, type Session } from '../session';
+import { getPointName, isCrankSession, isDemo, type CrankSession, type Session } from '../session';
 import type { AngleInterval } from '../settings';
 import { joinDetails } from '../text';
 import { factTable, flowingSection, isolated, section } from './blocks';
@@ -67,7 +67,7 @@ function results({ runs, draft, intervalDeg }: ReportContent): Content {
   return runs.map((run) => {
     const { session } = run;
     const isOneOfSeveral = runs.length > 1;
-    const name = isOneOfSeveral ? stationText({ ...session, point: session.point || session.name }) : 'Result';
+    const name = isOneOfSeveral ? stationText({ ...session, point: getPointName(session) }) : 'Result';
     const body = isCrankSession(session)
       ? crankshaftResult(session, run.previous, draft)
       : runoutResult(run, draft, intervalDeg);

@@ -3,7 +3,7 @@ import { formatDay } from '../dates';
 import { angleText, lengthText, limitText, tirText } from '../describe/figures';
 import { remarksOn } from '../describe/findings';
 import { commonDisplay } from '../machine';
-import { STAGE_LABELS, type Session } from '../session';
+import { getPointName, STAGE_LABELS, type Session } from '../session';
 import { NO_FIGURE } from '../text';
 import { gridTable, isolated, judged } from './blocks';
 import { markup } from './markup';
@@ -17,7 +17,7 @@ export function summaryTable(sessions: Session[], showsVerdict: boolean) {
 
     return [
       [
-        isolated(session.point || session.name),
+        isolated(getPointName(session)),
         remarksOn(session).map((remark) => markup`<span class="caption">${remark}</span>`),
       ],
       session.stage ? STAGE_LABELS[session.stage] : NO_FIGURE,

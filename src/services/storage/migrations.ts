@@ -33,7 +33,7 @@ CREATE TABLE sessions (
   end_reason TEXT,
   duration_ms INTEGER NOT NULL,
   max_step_deg INTEGER NOT NULL,
-    missed_ms INTEGER NOT NULL,
+  missed_ms INTEGER NOT NULL,
   sample_count INTEGER NOT NULL,
   included_count INTEGER NOT NULL,
   max REAL,
@@ -100,11 +100,11 @@ CREATE TABLE devices (
 );
 
 CREATE TABLE gauge_records (
-    device_id TEXT NOT NULL,
-    channel TEXT NOT NULL,
-    gauge_serial TEXT NOT NULL,
-    gauge_calibrated_on TEXT NOT NULL,
-    PRIMARY KEY (device_id, channel)
+  device_id TEXT NOT NULL,
+  channel TEXT NOT NULL,
+  gauge_serial TEXT NOT NULL,
+  gauge_calibrated_on TEXT NOT NULL,
+  PRIMARY KEY (device_id, channel)
 );
 
 CREATE TABLE settings (

@@ -1,6 +1,5 @@
 import { Stopwatch } from '../../core/clock';
-import { crankInHand, nextCell, readingCount, withCrank } from '../../core/crankshaft/sheet';
-import type { CrankSheet } from '../../core/crankshaft/sheet';
+import { crankInHand, nextCell, readingCount, withCrank, type CrankReading } from '../../core/crankshaft/sheet';
 import type { Point } from '../../core/recording/Intake';
 import { isCrankSession, isDemo, type CrankSession, type Trigger } from '../../core/session';
 import { originOf, type Device } from '../adapter/link';
@@ -75,14 +74,12 @@ export class SheetJob extends Job {
   undoReading() {
     const crank = this.undoStack.pop();
     if (crank === undefined) return;
-    const sheet = withCrank(this.row.sheet, crank, (readings) => readings.slice(0, -1));
-    this.updateSheet(sheet, crank);
+    this.updateCrank(crank, (readings) => readings.slice(0, -1));
   }
 
   retakeCrank(crank: number) {
     this.undoStack = this.undoStack.filter((entry) => entry !== crank);
-    const sheet = withCrank(this.row.sheet, crank, () => []);
-    this.updateSheet(sheet, crank);
+    this.updateCrank(crank, () => []);
   }
 
   protected subscribe() {
@@ -107,11 +104,7 @@ export class SheetJob extends Job {
     const device = trigger === 'typed' ? null : this.runtime.gauge.device;
     if (device) this.setSourceDevice(device);
     this.undoStack.push(next.crank);
-    const sheet = withCrank(this.row.sheet, next.crank, (readings) => [
-      ...readings,
-      { value, trigger, deviceId: device?.id },
-    ]);
-    this.updateSheet(sheet, next.crank);
+    this.updateCrank(next.crank, (readings) => [...readings, { value, trigger, deviceId: device?.id }]);
     this.runtime.hapticTick();
   }
 
@@ -154,8 +147,9 @@ export class SheetJob extends Job {
     this.row = { ...this.row, ...originOf(device), deviceName, gaugeUnit, channel };
   }
 
-  private updateSheet(sheet: CrankSheet, changedCrank: number) {
-    const isComplete = nextCell(sheet, changedCrank) === null;
+  private updateCrank(crank: number, updateReadings: (readings: CrankReading[]) => CrankReading[]) {
+    const sheet = withCrank(this.row.sheet, crank, updateReadings);
+    const isComplete = nextCell(sheet, crank) === null;
     this.row = {
       ...this.row,
       sheet,
@@ -167,7 +161,7 @@ export class SheetJob extends Job {
       endedAt: isComplete ? this.runtime.clock.date().toISOString() : null,
     };
     this.saver.saveNow();
-    this.selectCrank(changedCrank);
+    this.selectCrank(crank);
   }
 
   private cueDemo() {
