@@ -1,5 +1,6 @@
 import { useDialogs } from '../../context/DialogsContext';
 import { POSITIONS } from '../../core/crankshaft/sheet';
+import { RESULT_KEYS } from '../../core/crankshaft/sheetText';
 import { isDemo } from '../../core/session';
 import { useGauge } from '../../hooks/useGauge';
 import { useJob } from '../../hooks/useJob';
@@ -80,10 +81,12 @@ export function GuidedSheet({ job }: { job: SheetJob }) {
           <SheetTable
             session={session}
             showsReadings
-            results={['v', 'h']}
             next={next}
-            onPressCrank={(at) => job.selectCrank(at)}
+            onPressCrank={(crankNumber) => job.selectCrank(crankNumber)}
           />
+        </Card>
+        <Card title={`Results (${session.unit})`}>
+          <SheetTable session={session} results={RESULT_KEYS} />
         </Card>
       </Page>
     </>
